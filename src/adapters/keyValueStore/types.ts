@@ -1,0 +1,7 @@
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  getAllKeys(): Promise<string[]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
