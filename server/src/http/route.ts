@@ -1,0 +1,87 @@
+import type { Request, RequestHandler, Response } from 'express';
+import type { z } from 'zod';
+import type { Dependencies } from '../dependencies.js';
+import type { ProblemCode } from './problems.js';
+
+export interface BodyFormat {
+  mediaType: string;
+  /** Middleware that fills `request.body`. It runs after authentication and rate limiting. */
+  parse: RequestHandler;
+}
+
+export type RateLimitName = 'signIn' | 'refresh' | 'write';
+
+export interface AuthenticatedSession {
+  userId: string;
+  sessionId: string;
+}
+
+/** The part of a route that both validates requests and generates openapi.json. */
+interface RouteContract<Params, Query, Body, Result> {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** In OpenAPI syntax: `/cvs/{id}`. */
+  path: string;
+  operationId: string;
+  summary: string;
+  rateLimit?: RateLimitName;
+  params?: z.ZodObject & z.ZodType<Params>;
+  query?: z.ZodObject & z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  /** JSON unless given. */
+  bodyFormat?: BodyFormat;
+  /** The handler's result is sent with this status, unless the handler has already responded. */
+  response: { status: number; description: string; schema?: z.ZodType<Result>; mediaType?: string };
+  /** The handler's own codes. Those of authentication, rate limits and validation are implied. */
+  problems?: ProblemCode[];
+}
+
+interface RouteInput<Params, Query, Body> {
+  params: Params;
+  query: Query;
+  body: Body;
+  request: Request;
+  response: Response;
+}
+
+interface PublicRoute<Params, Query, Body, Result> extends RouteContract<
+  Params,
+  Query,
+  Body,
+  Result
+> {
+  handle(
+    input: RouteInput<Params, Query, Body>,
+    dependencies: Dependencies,
+  ): Promise<NoInfer<Result>>;
+}
+
+interface UserRoute<Params, Query, Body, Result> extends RouteContract<
+  Params,
+  Query,
+  Body,
+  Result
+> {
+  /** Runs the handler for the token of a deleted account instead of answering account_deleted. */
+  isDeletedAccountAllowed?: boolean;
+  handle(
+    input: RouteInput<Params, Query, Body> & AuthenticatedSession,
+    dependencies: Dependencies,
+  ): Promise<NoInfer<Result>>;
+}
+
+export type Route =
+  | ({ access: 'public' } & PublicRoute<unknown, unknown, unknown, unknown>)
+  | ({ access: 'user' } & UserRoute<unknown, unknown, unknown, unknown>);
+
+export function definePublicRoute<Params, Query, Body, Result = void>(
+  route: PublicRoute<Params, Query, Body, Result>,
+): Route {
+  return { access: 'public', ...route };
+}
+
+/** A route that requires `Authorization: Bearer <accessToken>`. */
+export function defineUserRoute<Params, Query, Body, Result = void>(
+  route: UserRoute<Params, Query, Body, Result>,
+): Route {
+  return { access: 'user', ...route };
+}
