@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { FADE_DURATION_MS, RADIUS, SHADOW, SPACING, useThemedStyles, type Colors } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+export interface DialogContent {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". `null` leaves only the confirm button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+interface DialogProps extends DialogContent {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+/** An overlay rather than a `Modal`: iOS cannot present a share sheet while a modal is closing. */
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: DialogProps) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const cancel = () => onAnswer(false);
+  useAndroidBack(true, cancel);
+  return (
+    <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.overlay}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={cancel}
+      />
+      <View
+        role="alertdialog"
+        aria-label={title}
+        aria-modal
+        onAccessibilityEscape={cancel}
+        style={styles.dialog}
+      >
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="header">
+            {title}
+          </AppText>
+          <AppText color="mutedText" style={styles.message}>
+            {message}
+          </AppText>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onAnswer(true)}
+          />
+          {cancelLabel !== null && (
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              onPress={cancel}
+            />
+          )}
+        </ScrollView>
+      </View>
+    </Animated.View>
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    overlay: {
+      position: 'absolute',
+      inset: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: SPACING.xl,
+      backgroundColor: colors.backdrop,
+    },
+    dialog: {
+      width: '100%',
+      maxWidth: 340,
+      maxHeight: '85%',
+      borderRadius: RADIUS.sheet,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      boxShadow: SHADOW.floating,
+    },
+    content: { gap: SPACING.sm, padding: SPACING.xl },
+    message: { marginBottom: SPACING.md },
+  });
+}

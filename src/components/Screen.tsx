@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { GUTTER, SIZE, SPACING, useColors } from '../theme';
+import { EdgeFade } from './EdgeFade';
+
+/** The centred reading column, with the screen's side gutters. */
+export const COLUMN_STYLE: ViewStyle = {
+  width: '100%',
+  maxWidth: SIZE.maxContentWidth,
+  alignSelf: 'center',
+  paddingHorizontal: GUTTER,
+};
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** A bar below the content, for the screen's primary action. */
+  footer?: ReactNode;
+  /** Controls that float over the bottom of the content, which must leave room for them. */
+  floating?: ReactNode;
+  background?: 'canvas' | 'recessedCanvas';
+  children: ReactNode;
+}
+
+/** Keeps its header, content and bottom controls clear of the system bars. */
+export function Screen({ header, footer, floating, background = 'canvas', children }: ScreenProps) {
+  const backgroundColor = useColors()[background];
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[styles.bar, { paddingTop: insets.top }]}>
+        {header && <EdgeFade side="bottom" height={SPACING.md} color={backgroundColor} />}
+        {header && <View style={[COLUMN_STYLE, styles.header]}>{header}</View>}
+      </View>
+      <View style={styles.fill}>{children}</View>
+      {footer && (
+        <View style={[styles.bar, { paddingBottom: bottomInset }]}>
+          <EdgeFade side="top" height={SPACING.lg} color={backgroundColor} />
+          <View style={[COLUMN_STYLE, styles.footer]}>{footer}</View>
+        </View>
+      )}
+      {floating && (
+        <View style={[COLUMN_STYLE, styles.floating, { bottom: bottomInset }]}>{floating}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: { zIndex: 1 },
+  header: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, gap: SPACING.md },
+  footer: { paddingTop: SPACING.xs, gap: SPACING.sm },
+  floating: { position: 'absolute', pointerEvents: 'box-none' },
+});
