@@ -14,12 +14,13 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SpringTouchable } from './SpringTouchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerOutline' | 'plain';
 
 const LABEL_COLORS: Record<ButtonVariant, ColorRole> = {
   primary: 'onPrimary',
   secondary: 'text',
   danger: 'onDanger',
+  dangerOutline: 'danger',
   plain: 'text',
 };
 
@@ -96,6 +97,7 @@ function createStyles(colors: Colors) {
     primary: { backgroundColor: colors.primary },
     secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
     danger: { backgroundColor: colors.danger },
+    dangerOutline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
     plain: { minHeight: SIZE.touchTarget },
     disabled: { opacity: OPACITY.disabled },
     label: { flexShrink: 1 },

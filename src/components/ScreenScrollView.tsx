@@ -1,6 +1,8 @@
-import type { ComponentProps } from 'react';
+import { createContext, useContext, type ComponentProps } from 'react';
 import type { ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { SPACING } from '../theme';
 import { COLUMN_STYLE } from './Screen';
@@ -19,7 +21,17 @@ export function useContentStyle(floatingHeight = 0): ViewStyle {
   };
 }
 
-interface ScreenScrollViewProps extends ComponentProps<typeof KeyboardAwareScrollView> {
+const ScrollRefContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(undefined);
+
+/** The enclosing scroll view, which a drag scrolls when it nears an edge. */
+export function useScreenScrollRef() {
+  return useContext(ScrollRefContext);
+}
+
+interface ScreenScrollViewProps extends Omit<
+  ComponentProps<typeof KeyboardAwareScrollView>,
+  'ref'
+> {
   floatingHeight?: number;
 }
 
@@ -30,13 +42,17 @@ export function ScreenScrollView({
   ...props
 }: ScreenScrollViewProps) {
   const contentStyle = useContentStyle(floatingHeight);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentStyle, contentContainerStyle]}
-      {...props}
-    />
+    <ScrollRefContext value={scrollRef}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, contentContainerStyle]}
+        {...props}
+      />
+    </ScrollRefContext>
   );
 }

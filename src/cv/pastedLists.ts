@@ -1,3 +1,5 @@
+import type { SkillItem } from '../generated';
+import { foldText } from './letterCase';
 import { LINE_BREAK, normalizeLine } from './normalization';
 
 /** A dash or an asterisk is a mark only before a space, so that "-5% churn" keeps its sign. */
@@ -31,11 +33,21 @@ export function splitBullets(text: string): string[] {
   return bullets.filter(Boolean);
 }
 
-export function splitSkills(text: string): string[] {
+function splitSkills(text: string): string[] {
   const lines = splitLines(text);
   const mark = findListMark(lines);
   return lines
     .flatMap(line => line.replace(mark, '').split(SKILL_SEPARATOR))
     .map(normalizeLine)
     .filter(Boolean);
+}
+
+/** The skills in a typed or pasted list, each once, without those that `skills` already has. */
+export function findNewSkills(text: string, skills: SkillItem[]): string[] {
+  const knownKeys = new Set(skills.map(({ name }) => foldText(name)));
+  return splitSkills(text).filter(name => {
+    const isNew = !knownKeys.has(foldText(name));
+    knownKeys.add(foldText(name));
+    return isNew;
+  });
 }

@@ -14,6 +14,10 @@ export function selectDraftCv({ draft }: DraftState): CvContent {
   return draft?.cv ?? CLOSED_DRAFT_CV;
 }
 
+export function selectIsDraftOpen({ draft }: DraftState): boolean {
+  return draft !== null;
+}
+
 export function selectHasUnsavedChanges({ draft }: DraftState): boolean {
   return draft !== null && !shallowEqual(draft.cv, draft.savedCv);
 }

@@ -70,16 +70,26 @@ const draftSlice = createSlice({
 
     draftClosed: () => null,
 
-    /** Replaces the given parts of the CV as one undo step, whose id is `payload.stepId`. */
+    draftIdChanged(draft, { payload: cvId }: PayloadAction<string>) {
+      if (draft !== null) {
+        draft.cvId = cvId;
+      }
+    },
+
+    /** Replaces parts of the CV as one undo step with the id `stepId`, unless nothing changes. */
     draftEdited: {
       prepare: addStepId<{ cv: Partial<CvContent> }>,
       reducer(draft, { payload }: StepAction<{ cv: Partial<CvContent> }>) {
         if (draft === null) {
           return;
         }
-        pushUndoStep(draft, payload.stepId);
-        draft.cv = { ...original(draft)!.cv, ...payload.cv };
-        draft.typingField = null;
+        const currentCv = original(draft)!.cv;
+        const cv = { ...currentCv, ...payload.cv };
+        if (JSON.stringify(cv) !== JSON.stringify(currentCv)) {
+          pushUndoStep(draft, payload.stepId);
+          draft.cv = cv;
+          draft.typingField = null;
+        }
       },
     },
 
@@ -147,6 +157,7 @@ export const draftReducer = draftSlice.reducer;
 export const {
   draftOpened,
   draftClosed,
+  draftIdChanged,
   draftEdited,
   fieldTyped,
   typingEnded,

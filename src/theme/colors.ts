@@ -4,6 +4,8 @@ export const LIGHT_COLORS = {
   recessedCanvas: '#ededef',
   surface: '#ffffff',
   mutedSurface: '#f3f4f6',
+  /** A bar that floats over cards. */
+  raisedSurface: '#ffffff',
   /** The unfilled part of a segmented control, switch or progress bar. */
   track: '#e9eaee',
   border: '#e5e7eb',
@@ -35,6 +37,7 @@ export const DARK_COLORS: Colors = {
   recessedCanvas: '#070708',
   surface: '#1f1f1f',
   mutedSurface: '#2c2c2e',
+  raisedSurface: '#323236',
   track: '#2f2f33',
   border: '#333338',
   strongBorder: '#63636d',

@@ -1,0 +1,72 @@
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { useSortableProps, type MoveHandler } from '../hooks/useSortableProps';
+import { SIZE, SPACING, useThemedStyles, type Colors } from '../theme';
+import { Icon } from './Icon';
+
+interface SortableListProps<Item> {
+  items: Item[];
+  /** Every row renders again when this function's identity changes. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  onMove: MoveHandler;
+}
+
+/** Rows of a card, each with a drag handle and a divider below it. */
+export function SortableList<Item extends { id: string }>({
+  items,
+  renderItem,
+  onMove,
+}: SortableListProps<Item>) {
+  const styles = useThemedStyles(createStyles);
+  const sortableProps = useSortableProps(onMove);
+  const isSortable = items.length > 1;
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View style={styles.row}>
+        <View style={styles.content}>{renderItem(item, index)}</View>
+        {isSortable && (
+          <Sortable.Handle>
+            <View testID="drag-handle" style={styles.handle}>
+              <Icon name="reorder-two-outline" color="mutedText" />
+            </View>
+          </Sortable.Handle>
+        )}
+      </View>
+    ),
+    [isSortable, renderItem, styles],
+  );
+  return (
+    <Sortable.Grid
+      {...sortableProps}
+      columns={1}
+      data={items}
+      renderItem={renderRow}
+      customHandle
+      dragActivationDelay={0}
+      activeItemScale={1.02}
+      enableActiveItemSnap={false}
+      overDrag="none"
+    />
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    content: { flex: 1 },
+    handle: {
+      width: SIZE.touchTarget,
+      height: SIZE.touchTarget,
+      alignItems: 'flex-end',
+      justifyContent: 'center',
+      paddingRight: SPACING.xxs,
+    },
+  });
+}

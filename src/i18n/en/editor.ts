@@ -1,0 +1,63 @@
+export const editor = {
+  save: 'Save',
+  saved: 'Saved',
+  unsaved: 'unsaved changes',
+  assistant: 'Assistant',
+  template: 'Template',
+  preview: 'Preview',
+  options: 'This CV',
+  details: 'Title and language',
+  languageNote:
+    'The language sets the headings and dates in the PDF. It does not translate your text.',
+  fillFromPdf: 'Fill from PDF',
+  discardMessage: 'Your changes to “{{title}}” have not been saved.',
+  nameRequired: 'Add your name to share the PDF.',
+  summaryPlaceholder:
+    'Two or three sentences: what you do, for how long, and what you are best at.',
+  roleCount_one: '{{count}} role',
+  roleCount_other: '{{count}} roles',
+  namesAndMore: '{{names}} and {{more}} more',
+  sectionFull: 'This section is full: it holds {{limit}} items.',
+  skillDragHint: 'Hold a skill, then drag to reorder.',
+  removeSkill: 'Remove {{name}}',
+  hints: {
+    personal: 'Name, contacts and photo',
+    summary: 'Introduce yourself briefly',
+    experience: 'Jobs and internships',
+    education: 'Schools and degrees',
+    skills: 'What you are good at',
+    projects: 'Work you are proud of',
+    languages: 'Languages you speak',
+    references: 'People who know your work',
+    links: 'LinkedIn, GitHub, website',
+    import: 'Bring in an old CV',
+  },
+  add: {
+    experience: 'Add experience',
+    education: 'Add education',
+    skills: 'Add skills',
+    projects: 'Add project',
+    languages: 'Add language',
+    references: 'Add reference',
+    links: 'Add link',
+  },
+  photo: {
+    add: 'Add photo',
+    change: 'Change photo',
+    remove: 'Remove photo',
+    cropTitle: 'Move and scale',
+    cropConfirm: 'Use photo',
+    denied: 'Sayfa is not allowed to open your photos. Allow it in Settings, then try again.',
+    openSettings: 'Open Settings',
+    failed: "Couldn't use this photo. Try another one.",
+  },
+  saveFailed: {
+    title: "Couldn't save",
+    storageFailed:
+      'This phone may be out of space. Free some up and save again. Your changes are still here.',
+    limitReached:
+      'You already have {{limit}} CVs, the most that an account holds. You can still share this one as a PDF.',
+    photoMissing:
+      'The new photo is no longer on this phone. Choose it again or remove it, then save.',
+  },
+};

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { LanguageControl } from '../../components/LanguageControl';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { normalizeLine } from '../../cv/normalization';
+import { findTitleError } from '../../cv/validation';
+import { LIMITS } from '../../generated';
+import { useFieldErrorMessage } from '../../hooks/useFieldErrorMessage';
+import { selectDraftCv } from '../../store/draftSelectors';
+import { draftEdited } from '../../store/draftSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+
+interface CvDetailsSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function CvDetailsSheet({ isOpen, onClose }: CvDetailsSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('editor.details')} isOpen={isOpen} onClose={onClose}>
+      <CvDetailsForm onDone={onClose} />
+    </Sheet>
+  );
+}
+
+function CvDetailsForm({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useFieldErrorMessage();
+  const cv = useAppSelector(selectDraftCv);
+  const [title, setTitle] = useState(cv.title);
+  const [language, setLanguage] = useState(cv.language);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const titleError = findTitleError(title);
+
+  function submit() {
+    setIsSubmitted(true);
+    if (titleError === undefined) {
+      dispatch(draftEdited({ cv: { title: normalizeLine(title), language } }));
+      onDone();
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        variant="box"
+        label={t('common.cvTitle')}
+        value={title}
+        error={isSubmitted ? getErrorMessage(titleError) : undefined}
+        maxCharacterCount={LIMITS.textLength.title}
+        enterKeyHint="done"
+        onChangeText={setTitle}
+      />
+      <LanguageControl label={t('common.cvLanguage')} value={language} onChange={setLanguage} />
+      <AppText variant="secondary" color="mutedText">
+        {t('editor.languageNote')}
+      </AppText>
+      <Button label={t('common.done')} onPress={submit} />
+    </>
+  );
+}

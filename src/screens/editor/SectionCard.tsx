@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { Card, Divider } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { RADIUS, SPRING, useColors } from '../../theme';
+import { Collapsible } from './Collapsible';
+
+const TILE_SIZE = 40;
+
+interface SectionCardProps {
+  /** The section's name for screen readers. */
+  label: string;
+  /** Defaults to `label`. */
+  title?: string;
+  subtitle: string;
+  leading: ReactNode;
+  isInitiallyExpanded?: boolean;
+  /** Expands the card, which stays expanded after the request ends. */
+  isExpansionRequested?: boolean;
+  children: ReactNode;
+}
+
+export function SectionCard({
+  label,
+  title = label,
+  subtitle,
+  leading,
+  isInitiallyExpanded = false,
+  isExpansionRequested = false,
+  children,
+}: SectionCardProps) {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const chevronStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: withSpring(isExpanded ? '180deg' : '0deg', SPRING.slide) }],
+  }));
+
+  if (isExpansionRequested && !isExpanded) {
+    setIsExpanded(true);
+  }
+
+  return (
+    <Card>
+      <Row
+        title={title}
+        titleVariant="bodyStrong"
+        subtitle={subtitle}
+        lineCount={1}
+        aria-label={[...new Set([label, title, subtitle])].join(', ')}
+        aria-expanded={isExpanded}
+        leading={leading}
+        trailing={
+          <Animated.View style={chevronStyle}>
+            <Icon name="chevron-down" size="medium" color="mutedText" />
+          </Animated.View>
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      <Collapsible isExpanded={isExpanded}>
+        <Divider />
+        {children}
+      </Collapsible>
+    </Card>
+  );
+}
+
+export function SectionIcon({ name }: { name: IconName }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.tile, { backgroundColor: colors.mutedSurface }]}>
+      <Icon name={name} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+  },
+});

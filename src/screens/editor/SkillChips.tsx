@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { AppText } from '../../components/AppText';
+import { Divider } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import type { SkillItem } from '../../generated';
+import { useMoveActions } from '../../hooks/useMoveActions';
+import { useSortableProps, type MoveHandler } from '../../hooks/useSortableProps';
+import { selectDraftCv } from '../../store/draftSelectors';
+import { removeDraftItem } from '../../store/draftThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { RADIUS, SIZE, SPACING, useThemedStyles, type Colors } from '../../theme';
+
+const HOLD_DURATION_MS = 260;
+
+export function SkillChips({ onMove }: { onMove: MoveHandler }) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const skills = useAppSelector(state => selectDraftCv(state).skills);
+  const sortableProps = useSortableProps(onMove);
+  return (
+    <>
+      <View style={styles.chips}>
+        <Sortable.Flex {...sortableProps} gap={SPACING.sm} dragActivationDelay={HOLD_DURATION_MS}>
+          {skills.map((skill, index) => (
+            <SkillChip
+              key={skill.id}
+              skill={skill}
+              index={index}
+              skillCount={skills.length}
+              onMove={onMove}
+            />
+          ))}
+        </Sortable.Flex>
+        {skills.length > 1 && (
+          <AppText variant="caption" color="mutedText">
+            {t('editor.skillDragHint')}
+          </AppText>
+        )}
+      </View>
+      <Divider />
+    </>
+  );
+}
+
+interface SkillChipProps {
+  skill: SkillItem;
+  index: number;
+  skillCount: number;
+  onMove: MoveHandler;
+}
+
+function SkillChip({ skill, index, skillCount, onMove }: SkillChipProps) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  // An empty `onLongPress` keeps the end of a hold from counting as a press.
+  const holdProps = { delayLongPress: HOLD_DURATION_MS, onLongPress: () => {} };
+  return (
+    <View style={styles.chip}>
+      <Touchable
+        {...holdProps}
+        {...useMoveActions(index, skillCount, onMove)}
+        aria-label={skill.name}
+        onPress={() => navigation.navigate('EntryForm', { section: 'skills', itemId: skill.id })}
+        style={styles.name}
+      >
+        <AppText variant="calloutStrong" numberOfLines={1}>
+          {skill.name}
+        </AppText>
+      </Touchable>
+      <Touchable
+        {...holdProps}
+        aria-label={t('editor.removeSkill', { name: skill.name })}
+        onPress={() => dispatch(removeDraftItem('skills', skill.id))}
+        style={styles.remove}
+      >
+        <Icon name="close" size="medium" color="mutedText" />
+      </Touchable>
+    </View>
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    chips: { gap: SPACING.md, paddingVertical: SPACING.md },
+    chip: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.mutedSurface },
+    // With the remove button, the widest chip fits the card of a 320-point screen.
+    name: {
+      minWidth: SIZE.touchTarget,
+      maxWidth: 208,
+      minHeight: SIZE.touchTarget,
+      justifyContent: 'center',
+      paddingLeft: SPACING.lg,
+    },
+    remove: { width: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  });
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useConfirm } from '../../components/DialogProvider';
+import { useToast } from '../../components/ToastProvider';
+import { findInvalidTextField } from '../../cv/validation';
+import { LIMITS } from '../../generated';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import { saveDraft } from '../../store/cvThunks';
+import { selectDraftCv } from '../../store/draftSelectors';
+import { typingEnded } from '../../store/draftSlice';
+import { useAppStore } from '../../store/hooks';
+
+/** Returns the Save action: it leads to the first invalid field, or saves and reports the result. */
+export function useSaveDraft(): () => Promise<void> {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
+  const store = useAppStore();
+  const { haptics } = useServices();
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  return async () => {
+    store.dispatch(typingEnded());
+    const invalidField = findInvalidTextField(selectDraftCv(store.getState()));
+    if (invalidField !== undefined) {
+      haptics.playEffect('error');
+      navigation.setParams({ focusField: invalidField });
+      return;
+    }
+    Keyboard.dismiss();
+    const result = await store.dispatch(saveDraft());
+    haptics.playEffect(result === 'saved' ? 'success' : 'error');
+    if (result === 'saved') {
+      showToast({ message: t('editor.saved') });
+      return;
+    }
+    await confirm({
+      title: t('editor.saveFailed.title'),
+      message: t(`editor.saveFailed.${result}`, { limit: LIMITS.cvCount }),
+      confirmLabel: t('common.ok'),
+      cancelLabel: null,
+    });
+  };
+}
