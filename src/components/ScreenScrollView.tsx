@@ -1,7 +1,9 @@
 import { createContext, useContext, type ComponentProps } from 'react';
 import type { ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import type Animated from 'react-native-reanimated';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { SPACING } from '../theme';
@@ -21,7 +23,9 @@ export function useContentStyle(floatingHeight = 0): ViewStyle {
   };
 }
 
-const ScrollRefContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(undefined);
+const ScrollRefContext = createContext<AnimatedRef<KeyboardAwareScrollViewRef> | undefined>(
+  undefined,
+);
 
 /** The enclosing scroll view, which a drag scrolls when it nears an edge. */
 export function useScreenScrollRef() {
@@ -42,7 +46,7 @@ export function ScreenScrollView({
   ...props
 }: ScreenScrollViewProps) {
   const contentStyle = useContentStyle(floatingHeight);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   return (
     <ScrollRefContext value={scrollRef}>
       <KeyboardAwareScrollView

@@ -25,12 +25,14 @@ interface SheetProps {
   onClose: () => void;
   /** Called when the opening animation has ended: the moment to focus a field. */
   onOpened?: () => void;
+  /** Called when the closing animation has ended, however the sheet was closed. */
+  onClosed?: () => void;
   /** Mounted on each opening, in a portal: pass navigation callbacks in as props. */
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content, which scrolls when the screen is shorter. */
-export function Sheet({ title, isOpen, onClose, onOpened, children }: SheetProps) {
+export function Sheet({ title, isOpen, onClose, onOpened, onClosed, children }: SheetProps) {
   const styles = useThemedStyles(createStyles);
   const window = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + SPACING.sm;
@@ -59,6 +61,7 @@ export function Sheet({ title, isOpen, onClose, onOpened, children }: SheetProps
       isPresented.current = false;
       onClose();
     }
+    onClosed?.();
   }
 
   return (

@@ -11,7 +11,7 @@ export type StackParams = {
   EntryForm: { section: ListSection; itemId?: string };
   Assistant: undefined;
   Import: undefined;
-  TemplatePicker: undefined;
+  TemplatePicker: { filter?: 'all' | 'free' | 'pro' } | undefined;
   Preview: undefined;
   Paywall: { reason: PaywallReason };
   Settings: undefined;

@@ -1,16 +1,10 @@
-import {
-  createSlice,
-  nanoid,
-  original,
-  type Draft as Writable,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createSlice, nanoid, original, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { normalizeTextField } from '../cv/normalization';
 import type { TextField } from '../cv/sections';
 import type { CvContent } from '../generated';
 
-export const MAX_UNDO_STEP_COUNT = 50;
+const MAX_UNDO_STEP_COUNT = 50;
 
 /** The CV as it was before one edit. */
 interface UndoStep {
@@ -31,17 +25,42 @@ export interface Draft {
   typingField: TextField | null;
 }
 
+interface Opening {
+  cvId: string;
+  cv: CvContent;
+  isSaved: boolean;
+}
+
 /** Adds a random id to an action's payload, which keeps the reducer pure. */
 function addStepId<Payload>(payload: Payload) {
   return { payload: { ...payload, stepId: nanoid() } };
 }
 
-type StepAction<Payload> = PayloadAction<Payload & { stepId: string }>;
+type Step<Payload> = Payload & { stepId: string };
 
-/** Pushes the CV as it was before the current action. */
-function pushUndoStep(draft: Writable<Draft>, id: string) {
-  draft.undoStack.push({ id, cv: original(draft)!.cv });
-  draft.undoStack.splice(0, draft.undoStack.length - MAX_UNDO_STEP_COUNT);
+function replaceCv(draft: Draft, cv: CvContent, stepId: string): Draft {
+  const undoStack = [...draft.undoStack, { id: stepId, cv: draft.cv }].slice(-MAX_UNDO_STEP_COUNT);
+  return { ...draft, cv, undoStack };
+}
+
+/** Normalizes the typed field, and drops its undo step when the value is what it was. */
+function endTyping(draft: Draft): Draft {
+  if (draft.typingField === null) {
+    return draft;
+  }
+  const cv = normalizeTextField(draft.cv, draft.typingField);
+  const isUnchanged = shallowEqual(cv, draft.undoStack.at(-1)?.cv);
+  const undoStack = isUnchanged ? draft.undoStack.slice(0, -1) : draft.undoStack;
+  return { ...draft, cv, undoStack, typingField: null };
+}
+
+/**
+ * Wraps a pure update of the open draft as a reducer. The update gets the plain state rather than
+ * Immer's proxy, because the comparisons here are by reference.
+ */
+function updateDraft<Payload>(update: (draft: Draft, payload: Payload) => Draft) {
+  return (state: Draft | null, { payload }: PayloadAction<Payload>) =>
+    state && update(original(state)!, payload);
 }
 
 const draftSlice = createSlice({
@@ -49,15 +68,8 @@ const draftSlice = createSlice({
   initialState: null as Draft | null,
   reducers: {
     draftOpened: {
-      prepare: (payload: { cvId: string; cv: CvContent; isSaved: boolean }) => ({
-        payload: { ...payload, openId: nanoid() },
-      }),
-      reducer: (
-        _,
-        {
-          payload,
-        }: PayloadAction<{ cvId: string; cv: CvContent; isSaved: boolean; openId: string }>,
-      ) => ({
+      prepare: (payload: Opening) => ({ payload: { ...payload, openId: nanoid() } }),
+      reducer: (_, { payload }: PayloadAction<Opening & { openId: string }>) => ({
         cvId: payload.cvId,
         openId: payload.openId,
         cv: payload.cv,
@@ -70,85 +82,70 @@ const draftSlice = createSlice({
 
     draftClosed: () => null,
 
-    draftIdChanged(draft, { payload: cvId }: PayloadAction<string>) {
-      if (draft !== null) {
-        draft.cvId = cvId;
-      }
-    },
+    draftIdChanged: updateDraft((draft, cvId: string) => ({ ...draft, cvId })),
 
     /** Replaces parts of the CV as one undo step with the id `stepId`, unless nothing changes. */
     draftEdited: {
       prepare: addStepId<{ cv: Partial<CvContent> }>,
-      reducer(draft, { payload }: StepAction<{ cv: Partial<CvContent> }>) {
-        if (draft === null) {
-          return;
-        }
-        const currentCv = original(draft)!.cv;
-        const cv = { ...currentCv, ...payload.cv };
-        if (JSON.stringify(cv) !== JSON.stringify(currentCv)) {
-          pushUndoStep(draft, payload.stepId);
-          draft.cv = cv;
-          draft.typingField = null;
-        }
-      },
+      reducer: updateDraft((state, { cv: changes, stepId }: Step<{ cv: Partial<CvContent> }>) => {
+        const draft = endTyping(state);
+        const cv = { ...draft.cv, ...changes };
+        return JSON.stringify(cv) === JSON.stringify(draft.cv)
+          ? draft
+          : replaceCv(draft, cv, stepId);
+      }),
     },
 
     /** Keeps `text` as typed. All keystrokes until `typingEnded` are one undo step. */
     fieldTyped: {
       prepare: addStepId<{ field: TextField; text: string }>,
-      reducer(draft, { payload }: StepAction<{ field: TextField; text: string }>) {
-        if (draft === null) {
-          return;
-        }
-        if (draft.typingField !== payload.field) {
-          pushUndoStep(draft, payload.stepId);
-          draft.typingField = payload.field;
-        }
-        draft.cv[payload.field] = payload.text;
-      },
+      reducer: updateDraft(
+        (state, { field, text, stepId }: Step<{ field: TextField; text: string }>) => {
+          if (state.typingField === field) {
+            return { ...state, cv: { ...state.cv, [field]: text } };
+          }
+          const draft = endTyping(state);
+          return {
+            ...replaceCv(draft, { ...draft.cv, [field]: text }, stepId),
+            typingField: field,
+          };
+        },
+      ),
     },
 
-    /** Normalizes the typed field, and drops its undo step when the value is what it was. */
-    typingEnded(draft) {
-      if (!draft?.typingField) {
-        return;
-      }
-      const { cv, typingField, undoStack } = original(draft)!;
-      const normalizedCv = normalizeTextField(cv, typingField!);
-      if (shallowEqual(normalizedCv, undoStack.at(-1)?.cv)) {
-        draft.undoStack.pop();
-      }
-      draft.cv = normalizedCv;
-      draft.typingField = null;
-    },
+    typingEnded: updateDraft<void>(endTyping),
 
     /** Restores the CV from before the step `stepId`, or before the last step. */
-    draftUndone(draft, { payload: stepId }: PayloadAction<string | undefined>) {
-      const step = draft?.undoStack.find(({ id }) => id === (stepId ?? draft.undoStack.at(-1)?.id));
-      if (!draft || !step) {
-        return;
+    draftUndone: updateDraft((draft, stepId: string | undefined) => {
+      const { undoStack } = draft;
+      const index =
+        stepId === undefined
+          ? undoStack.length - 1
+          : undoStack.findIndex(({ id }) => id === stepId);
+      const step = undoStack[index];
+      if (step === undefined) {
+        return draft;
       }
-      const undoneSteps = draft.undoStack.splice(draft.undoStack.indexOf(step));
-      draft.undoneStepIds.push(...undoneSteps.map(({ id }) => id));
-      draft.cv = original(step)!.cv;
-      draft.typingField = null;
-    },
+      return {
+        ...draft,
+        cv: step.cv,
+        undoStack: undoStack.slice(0, index),
+        undoneStepIds: [...draft.undoneStepIds, ...undoStack.slice(index).map(({ id }) => id)],
+        typingField: null,
+      };
+    }),
 
     /** `cv` is what was written. Edits made during the write stay unsaved, as one undo step. */
     draftSaved: {
       prepare: addStepId<{ cvId: string; cv: CvContent }>,
-      reducer(draft, { payload }: StepAction<{ cvId: string; cv: CvContent }>) {
-        if (draft?.cvId !== payload.cvId) {
-          return;
+      reducer: updateDraft((draft, { cvId, cv, stepId }: Step<{ cvId: string; cv: CvContent }>) => {
+        if (draft.cvId !== cvId) {
+          return draft;
         }
-        draft.savedCv = payload.cv;
-        if (shallowEqual(original(draft)!.cv, payload.cv)) {
-          draft.undoStack = [];
-          draft.typingField = null;
-        } else {
-          draft.undoStack = [{ id: payload.stepId, cv: payload.cv }];
-        }
-      },
+        return shallowEqual(draft.cv, cv)
+          ? { ...draft, savedCv: cv, undoStack: [], typingField: null }
+          : { ...draft, savedCv: cv, undoStack: [{ id: stepId, cv }] };
+      }),
     },
   },
 });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { FormProvider, useForm, type Resolver } from 'react-hook-form';
+import { FormProvider, useForm, type ResolverResult } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import type { SectionEntry } from '../../cv/sections';
@@ -33,13 +33,14 @@ export function EntryForm({
   const { section } = entry;
   const Fields = SECTION_FIELDS[section];
 
-  const resolver: Resolver<EntryFormValues> = values => {
+  const resolver = (values: EntryFormValues): ResolverResult<EntryFormValues> => {
     const errors = Object.entries(findEntryErrors(toEntry(section, values))).map(
       ([field, error]) => [field, { type: error.code, message: getErrorMessage(error) }] as const,
     );
-    return errors.length === 0
-      ? { values, errors: {} }
-      : { values: {}, errors: { item: Object.fromEntries(errors) } };
+    if (errors.length === 0) {
+      return { values, errors: {} };
+    }
+    return { values: {}, errors: { item: Object.fromEntries(errors) } };
   };
   const form = useForm({ defaultValues: toFormValues(entry), resolver });
   const { handleSubmit } = form;
