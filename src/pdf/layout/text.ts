@@ -1,0 +1,140 @@
+import { getFont } from '../fonts/font';
+import { measureText, splitIntoRuns, type FontStyle } from '../fonts/textRuns';
+import { EMPTY_BOX, getAlignmentOffset, type Alignment, type Box } from './box';
+import {
+  breakIntoBalancedLines,
+  breakIntoLines,
+  breakIntoParagraph,
+  measureLine,
+  type Token,
+} from './lineBreaking';
+import type { TextItem } from './page';
+
+export interface TextStyle extends FontStyle {
+  color: string;
+  /** In points. */
+  lineHeight: number;
+}
+
+interface TextOptions {
+  align?: Alignment;
+  /** Evens out the line lengths. Centred text is always balanced. */
+  isBalanced?: boolean;
+}
+
+interface TextToken extends Token {
+  text: string;
+}
+
+// Breaking before punctuation, never after a hyphen, because extractors drop a final hyphen.
+const BEFORE_PUNCTUATION = /(?=[/.@_?&=#-])/;
+/** A word that overflows its line is set this much smaller before it is broken between letters. */
+const MIN_WORD_SCALE = 0.75;
+const MIN_HEADLINE_SIZE = 15;
+
+function splitLongWord(word: string, style: TextStyle, maxWidth: number): string[] {
+  return word
+    .split(BEFORE_PUNCTUATION)
+    .flatMap(part => (measureText(part, style) * MIN_WORD_SCALE > maxWidth ? [...part] : part));
+}
+
+function tokenize(paragraph: string, style: TextStyle, maxWidth: number): TextToken[] {
+  const spaceWidth = measureText(' ', style);
+  const tokens: TextToken[] = [];
+  for (const word of paragraph.split(' ')) {
+    const width = measureText(word, style);
+    if (width <= maxWidth) {
+      tokens.push({ text: `${word} `, width, gapBefore: spaceWidth });
+      continue;
+    }
+    splitLongWord(word, style, maxWidth).forEach((part, index, parts) => {
+      tokens.push({
+        text: index === parts.length - 1 ? `${part} ` : part,
+        width: measureText(part, style),
+        gapBefore: index === 0 ? spaceWidth : 0,
+      });
+    });
+  }
+  return tokens;
+}
+
+function createLineItems(text: string, style: TextStyle, x: number, y: number): TextItem[] {
+  const { color, letterSpacing = 0 } = style;
+  const visibleText = text.trimEnd();
+  let runX = x;
+  return splitIntoRuns(visibleText, style).map((run, index, runs) => {
+    const item: TextItem = {
+      kind: 'text',
+      x: runX,
+      y,
+      width: run.width,
+      text: index === runs.length - 1 ? run.text + text.slice(visibleText.length) : run.text,
+      font: run.font,
+      size: run.size,
+      letterSpacing,
+      color,
+      tags: [],
+    };
+    runX += run.width;
+    return item;
+  });
+}
+
+/** The height of the capital letters of `style`, which are centred in their line. */
+export function getCapHeight(style: FontStyle): number {
+  return (getFont(style.font).pack.capHeight / 1000) * style.size;
+}
+
+export function getXHeight(style: FontStyle): number {
+  return (getFont(style.font).pack.xHeight / 1000) * style.size;
+}
+
+/**
+ * Wraps `text`, in which words are separated by single spaces and paragraphs by `\n`.
+ * The box is as wide as its longest line.
+ */
+export function createText(
+  text: string,
+  style: TextStyle,
+  maxWidth: number,
+  { align, isBalanced = align === 'center' }: TextOptions = {},
+): Box {
+  if (text === '') {
+    return EMPTY_BOX;
+  }
+  const breakLines = isBalanced ? breakIntoBalancedLines : breakIntoParagraph;
+  const lines = text
+    .split('\n')
+    .flatMap(paragraph => breakLines(tokenize(paragraph, style, maxWidth), maxWidth));
+  const width = Math.min(maxWidth, Math.max(...lines.map(measureLine)));
+  const baseline = (style.lineHeight + getCapHeight(style)) / 2;
+  const nodes = lines.flatMap((tokens, index) => {
+    const lineWidth = measureLine(tokens);
+    const lineStyle = lineWidth > width ? resizeStyle(style, width / lineWidth) : style;
+    const x = getAlignmentOffset(Math.max(0, width - lineWidth), align);
+    const lineText = tokens.map(token => token.text).join('');
+    return createLineItems(lineText, lineStyle, x, baseline + index * style.lineHeight);
+  });
+  return { width, height: lines.length * style.lineHeight, baseline, nodes };
+}
+
+export function resizeStyle(style: TextStyle, scale: number): TextStyle {
+  return { ...style, size: style.size * scale, lineHeight: style.lineHeight * scale };
+}
+
+/** Reduces a display style until `text` takes at most `maxLineCount` lines with no broken word. */
+export function fitStyle(
+  text: string,
+  style: TextStyle,
+  maxWidth: number,
+  maxLineCount: number,
+): TextStyle {
+  const lines = text
+    .split('\n')
+    .flatMap(paragraph => breakIntoLines(tokenize(paragraph, style, Infinity), maxWidth));
+  const isFitting =
+    lines.length <= maxLineCount && lines.every(line => measureLine(line) <= maxWidth);
+  return isFitting || style.size <= MIN_HEADLINE_SIZE
+    ? style
+    : fitStyle(text, resizeStyle(style, 0.95), maxWidth, maxLineCount);
+}

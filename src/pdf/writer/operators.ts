@@ -1,0 +1,86 @@
+import { getFont, getKerning } from '../fonts/font';
+import { PAGE_HEIGHT } from '../layout/page';
+import type { PathSegment, PhotoItem, ShapeItem, TextItem } from '../layout/page';
+import { createCircle } from '../layout/shapes';
+
+export const PHOTO_RESOURCE_NAME = 'Photo';
+
+const PATH_OPERATORS = { M: 'm', L: 'l', C: 'c', Z: 'h' };
+/** Each byte as it is written in a literal string, which takes half the space of a hex string. */
+const STRING_BYTES = Array.from({ length: 256 }, (_, byte) =>
+  String.fromCharCode(byte)
+    .replace(/[()\\]/, '\\$&')
+    .replace('\r', '\\r')
+    .replace('\n', '\\n'),
+);
+
+export function roundLength(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+/** PDF measures y upwards from the bottom of the page. */
+export function toPdfY(y: number): number {
+  return roundLength(PAGE_HEIGHT - y);
+}
+
+function formatColor(color: string): string {
+  const formatChannel = (offset: number) =>
+    Math.round((parseInt(color.slice(offset, offset + 2), 16) * 1000) / 255) / 1000;
+  return `${formatChannel(1)} ${formatChannel(3)} ${formatChannel(5)}`;
+}
+
+function formatPath(path: PathSegment[]): string {
+  let operators = '';
+  for (const { command, coordinates } of path) {
+    coordinates.forEach((value, index) => {
+      operators += `${index % 2 ? toPdfY(value) : roundLength(value)} `;
+    });
+    operators += `${PATH_OPERATORS[command]} `;
+  }
+  return operators;
+}
+
+function formatKernedGlyphs({ text, font: fontId }: TextItem): string {
+  const font = getFont(fontId);
+  let glyphs = '';
+  let previousCid = 0;
+  for (let index = 0; index < text.length; index++) {
+    const cid = font.cids[text.charCodeAt(index)] ?? 0;
+    const kerning = getKerning(font, previousCid, cid);
+    if (kerning !== 0) {
+      glyphs += `)${-kerning}(`;
+    }
+    glyphs += `${STRING_BYTES[Math.floor(cid / 256)]}${STRING_BYTES[cid % 256]}`;
+    previousCid = cid;
+  }
+  return `[(${glyphs})]`;
+}
+
+/** The font, spacing and colour of `item`, which stay in force for the text that follows. */
+export function formatTextState({ font, size, letterSpacing, color }: TextItem): string {
+  const spacing = roundLength(letterSpacing * size);
+  return `/${font} ${roundLength(size)} Tf ${spacing} Tc ${formatColor(color)} rg `;
+}
+
+export function formatText(item: TextItem, textState: string): string {
+  return `BT ${textState}${roundLength(item.x)} ${toPdfY(item.y)} Td ${formatKernedGlyphs(item)}TJ ET`;
+}
+
+export function formatShape({ path, paint }: ShapeItem): string {
+  const { fill, stroke, strokeWidth = 1, dash = [] } = paint;
+  const fillState = fill ? `${formatColor(fill)} rg ` : '';
+  const strokeState = stroke
+    ? `${formatColor(stroke)} RG ${strokeWidth} w [${dash.join(' ')}] 0 d `
+    : '';
+  const strokeOperator = fill ? 'B' : 'S';
+  return `q ${fillState}${strokeState}${formatPath(path)}${stroke ? strokeOperator : 'f'} Q`;
+}
+
+export function formatPhoto({ x, y, diameter }: PhotoItem, matrix: number[]): string {
+  const radius = diameter / 2;
+  const clip = `${formatPath(createCircle(x + radius, y + radius, radius, {}).path)}W n`;
+  const size = roundLength(diameter);
+  const placement = `${size} 0 0 ${size} ${roundLength(x)} ${toPdfY(y + diameter)} cm`;
+  const orientation = `${matrix.map(value => value.toFixed(4)).join(' ')} cm`;
+  return `q ${clip} ${placement} ${orientation} /${PHOTO_RESOURCE_NAME} Do Q`;
+}
