@@ -17,10 +17,10 @@ export function measureLine(tokens: Token[]): number {
 export function breakIntoLines<T extends Token>(tokens: T[], maxWidth: number): T[][] {
   const lines: T[][] = [];
   let line: T[] = [];
-  let lineWidth = Infinity;
+  let lineWidth = 0;
   for (const token of tokens) {
     lineWidth += token.gapBefore + token.width;
-    if (lineWidth > maxWidth + WIDTH_TOLERANCE) {
+    if (lines.length === 0 || lineWidth > maxWidth + WIDTH_TOLERANCE) {
       line = [];
       lines.push(line);
       lineWidth = token.width;

@@ -28,14 +28,16 @@ interface TextToken extends Token {
 
 // Breaking before punctuation, never after a hyphen, because extractors drop a final hyphen.
 const BEFORE_PUNCTUATION = /(?=[/.@_?&=#-])/;
-/** A word that overflows its line is set this much smaller before it is broken between letters. */
-const MIN_WORD_SCALE = 0.75;
+/** A word that overflows its line is set this much smaller before it is broken at punctuation. */
+const MIN_WORD_SCALE = 0.88;
+/** A part of a word is set this much smaller before it is broken between letters. */
+const MIN_PART_SCALE = 0.7;
 const MIN_HEADLINE_SIZE = 15;
 
 function splitLongWord(word: string, style: TextStyle, maxWidth: number): string[] {
   return word
     .split(BEFORE_PUNCTUATION)
-    .flatMap(part => (measureText(part, style) * MIN_WORD_SCALE > maxWidth ? [...part] : part));
+    .flatMap(part => (measureText(part, style) * MIN_PART_SCALE > maxWidth ? [...part] : part));
 }
 
 function tokenize(paragraph: string, style: TextStyle, maxWidth: number): TextToken[] {
@@ -43,7 +45,7 @@ function tokenize(paragraph: string, style: TextStyle, maxWidth: number): TextTo
   const tokens: TextToken[] = [];
   for (const word of paragraph.split(' ')) {
     const width = measureText(word, style);
-    if (width <= maxWidth) {
+    if (width * MIN_WORD_SCALE <= maxWidth) {
       tokens.push({ text: `${word} `, width, gapBefore: spaceWidth });
       continue;
     }
