@@ -5,6 +5,7 @@ import {
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
 import { cvContentSchema } from '../src/cvs/cvSchemas.js';
+import { JSON_BODY } from '../src/http/bodyFormats.js';
 import {
   PROBLEM_MEDIA_TYPE,
   PROBLEM_TYPES,
@@ -14,12 +15,6 @@ import {
 import type { Route } from '../src/http/route.js';
 import { LIMITS } from '../src/limits.js';
 import { routes } from '../src/routes.js';
-import * as A from '../src/account/accountSchemas.js';
-import * as B from '../src/auth/authSchemas.js';
-import * as C from '../src/cvs/cvSchemas.js';
-import * as D from '../src/entitlements/entitlementSchemas.js';
-
-const JSON_MEDIA_TYPE = 'application/json';
 
 function getProblemCodes(route: Route): ProblemCode[] {
   const codes = [...(route.problems ?? [])];
@@ -30,15 +25,13 @@ function getProblemCodes(route: Route): ProblemCode[] {
     codes.push('body_too_large', 'unsupported_media_type');
   }
   if (route.access === 'user') {
-    codes.push('session_invalid');
-  }
-  if (route.access === 'user' && !route.isDeletedAccountAllowed) {
-    codes.push('account_deleted');
+    codes.push('session_invalid', 'account_deleted');
   }
   if (route.rateLimit) {
     codes.push('rate_limited');
   }
-  return [...codes, 'internal_error', 'database_unavailable'];
+  codes.push('internal_error', 'database_unavailable');
+  return codes.filter(code => code !== route.successProblem);
 }
 
 function createProblemResponses(route: Route): Record<number, ResponseConfig> {
@@ -55,8 +48,8 @@ function createProblemResponses(route: Route): Record<number, ResponseConfig> {
 
 function createRouteConfig(route: Route): RouteConfig {
   const { method, path, operationId, summary, params, query, body } = route;
-  const { status, description, schema, mediaType = JSON_MEDIA_TYPE } = route.response;
-  const bodyMediaType = route.bodyFormat?.mediaType ?? JSON_MEDIA_TYPE;
+  const { status, description, schema, mediaType = JSON_BODY.mediaType } = route.response;
+  const bodyMediaType = (route.bodyFormat ?? JSON_BODY).mediaType;
   return {
     method,
     path,
@@ -82,19 +75,7 @@ export function createOpenApiDocument() {
     registry.registerPath(createRouteConfig(route));
   }
   // The app's draft type is CvContent, which routes only extend.
-  return new OpenApiGeneratorV31([
-    ...registry.definitions,
-    cvContentSchema,
-    problemSchema,
-    A.accountSchema,
-    A.updateAccountRequestSchema,
-    B.sessionSchema,
-    B.createSessionRequestSchema,
-    B.refreshSessionRequestSchema,
-    C.cvListSchema,
-    C.saveCvRequestSchema,
-    D.purchaseRequestSchema,
-  ]).generateDocument({
+  return new OpenApiGeneratorV31([...registry.definitions, cvContentSchema]).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Sayfa API', version: '1.0.0' },
     'x-limits': LIMITS,

@@ -206,6 +206,22 @@ export const zProblem = z.object({
  */
 export const zProvider = z.enum(['platform', 'google']);
 
+export const zSession = z.object({
+    userId: z.uuid(),
+    accessToken: z.string(),
+    refreshToken: z.string()
+});
+
+export const zCreateSessionRequest = z.object({
+    provider: zProvider,
+    idToken: z.string().min(1).max(8192),
+    uiLanguage: zLanguage.optional()
+});
+
+export const zRefreshSessionRequest = z.object({
+    refreshToken: z.string().min(1).max(8192)
+});
+
 export const zAppearance = z.enum([
     'system',
     'light',
@@ -269,22 +285,6 @@ export const zUpdateAccountRequest = z.object({
     appearance: zAppearance.optional()
 });
 
-export const zSession = z.object({
-    userId: z.uuid(),
-    accessToken: z.string(),
-    refreshToken: z.string()
-});
-
-export const zCreateSessionRequest = z.object({
-    provider: zProvider,
-    idToken: z.string().min(1).max(8192),
-    uiLanguage: zLanguage.optional()
-});
-
-export const zRefreshSessionRequest = z.object({
-    refreshToken: z.string().min(1).max(8192)
-});
-
 export const zCvList = z.object({
     cvs: z.array(zStoredCv).max(100)
 });
@@ -313,4 +313,359 @@ export const zSaveCvRequest = z.object({
 
 export const zPurchaseRequest = z.object({
     purchaseToken: z.string().min(1).max(32768)
+});
+
+/**
+ * One change to a CV. The client generates the id of an added item.
+ */
+export const zOperation = z.union([
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['experience']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            role: z.string().min(1).max(120),
+            organization: z.string().min(1).max(120),
+            city: z.string().max(120).nullable(),
+            startMonth: z.string().regex(/^[12][0-9]{3}-(0[1-9]|1[0-2])$/),
+            isStartYearOnly: z.boolean(),
+            endMonth: z.string().regex(/^[12][0-9]{3}-(0[1-9]|1[0-2])$/).nullable(),
+            isEndYearOnly: z.boolean(),
+            isCurrent: z.boolean(),
+            bullets: z.array(z.string().min(1).max(300)).max(8)
+        })
+    }),
+    z.object({
+        type: z.enum(['update']),
+        section: z.enum(['experience']),
+        source: z.enum(['user_text']),
+        itemId: z.uuid(),
+        values: z.object({
+            role: z.string().min(1).max(120).optional(),
+            organization: z.string().min(1).max(120).optional(),
+            city: z.string().max(120).nullish(),
+            startMonth: z.string().regex(/^[12][0-9]{3}-(0[1-9]|1[0-2])$/).optional(),
+            isStartYearOnly: z.boolean().optional(),
+            endMonth: z.string().regex(/^[12][0-9]{3}-(0[1-9]|1[0-2])$/).nullish(),
+            isEndYearOnly: z.boolean().optional(),
+            isCurrent: z.boolean().optional(),
+            bullets: z.array(z.string().min(1).max(300)).max(8).optional()
+        })
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['education']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            school: z.string().min(1).max(120),
+            degree: z.string().max(120).nullable(),
+            field: z.string().max(120).nullable(),
+            startMonth: z.string().regex(/^[12][0-9]{3}-(0[1-9]|1[0-2])$/).nullable(),
+            isStartYearOnly: z.boolean(),
+            endMonth: z.string().regex(/^[12][0-9]{3}-(0[1-9]|1[0-2])$/).nullable(),
+            isEndYearOnly: z.boolean()
+        })
+    }),
+    z.object({
+        type: z.enum(['update']),
+        section: z.enum(['education']),
+        source: z.enum(['user_text']),
+        itemId: z.uuid(),
+        values: z.object({
+            school: z.string().min(1).max(120).optional(),
+            degree: z.string().max(120).nullish(),
+            field: z.string().max(120).nullish(),
+            startMonth: z.string().regex(/^[12][0-9]{3}-(0[1-9]|1[0-2])$/).nullish(),
+            isStartYearOnly: z.boolean().optional(),
+            endMonth: z.string().regex(/^[12][0-9]{3}-(0[1-9]|1[0-2])$/).nullish(),
+            isEndYearOnly: z.boolean().optional()
+        })
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['skills']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            name: z.string().min(1).max(40)
+        })
+    }),
+    z.object({
+        type: z.enum(['update']),
+        section: z.enum(['skills']),
+        source: z.enum(['user_text']),
+        itemId: z.uuid(),
+        values: z.object({
+            name: z.string().min(1).max(40).optional()
+        })
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['projects']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            name: z.string().min(1).max(120),
+            description: z.string().max(1000).nullable(),
+            url: z.string().max(500).regex(/^https?:\/\/[^\s\/?#]+([\/?#]\S*)?$/).nullable()
+        })
+    }),
+    z.object({
+        type: z.enum(['update']),
+        section: z.enum(['projects']),
+        source: z.enum(['user_text']),
+        itemId: z.uuid(),
+        values: z.object({
+            name: z.string().min(1).max(120).optional(),
+            description: z.string().max(1000).nullish(),
+            url: z.string().max(500).regex(/^https?:\/\/[^\s\/?#]+([\/?#]\S*)?$/).nullish()
+        })
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['languages']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            language: z.string().min(1).max(120),
+            level: zLanguageLevel
+        })
+    }),
+    z.object({
+        type: z.enum(['update']),
+        section: z.enum(['languages']),
+        source: z.enum(['user_text']),
+        itemId: z.uuid(),
+        values: z.object({
+            language: z.string().min(1).max(120).optional(),
+            level: zLanguageLevel.optional()
+        })
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['references']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            name: z.string().min(1).max(120),
+            position: z.string().max(120).nullable(),
+            contact: z.string().max(120).nullable()
+        })
+    }),
+    z.object({
+        type: z.enum(['update']),
+        section: z.enum(['references']),
+        source: z.enum(['user_text']),
+        itemId: z.uuid(),
+        values: z.object({
+            name: z.string().min(1).max(120).optional(),
+            position: z.string().max(120).nullish(),
+            contact: z.string().max(120).nullish()
+        })
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['links']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            kind: zLinkKind,
+            url: z.string().max(500).regex(/^https?:\/\/[^\s\/?#]+([\/?#]\S*)?$/)
+        })
+    }),
+    z.object({
+        type: z.enum(['update']),
+        section: z.enum(['links']),
+        source: z.enum(['user_text']),
+        itemId: z.uuid(),
+        values: z.object({
+            kind: zLinkKind.optional(),
+            url: z.string().max(500).regex(/^https?:\/\/[^\s\/?#]+([\/?#]\S*)?$/).optional()
+        })
+    }),
+    z.object({
+        type: z.enum(['remove']),
+        section: z.enum([
+            'experience',
+            'education',
+            'skills',
+            'projects',
+            'languages',
+            'references',
+            'links'
+        ]),
+        source: z.enum(['user_text']),
+        itemId: z.uuid()
+    }),
+    z.object({
+        type: z.enum(['set']),
+        section: z.enum(['personal']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            fullName: z.string().max(120).optional(),
+            headline: z.string().max(120).nullish(),
+            email: z.string().max(254).regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/).nullish(),
+            phone: z.string().max(120).nullish(),
+            location: z.string().max(120).nullish()
+        })
+    }),
+    z.object({
+        type: z.enum(['set']),
+        section: z.enum(['summary']),
+        source: z.enum(['user_text']),
+        values: z.object({
+            summary: z.string().max(1500).nullable()
+        })
+    })
+]);
+
+export const zAssistantResponse = z.union([
+    z.object({
+        operations: z.array(zOperation),
+        usage: zUsage
+    }),
+    z.object({
+        question: z.string(),
+        usage: zUsage
+    })
+]);
+
+export const zAssistantCv = z.object({
+    language: zLanguage,
+    fullName: z.string().max(4000),
+    headline: z.string().max(4000).nullable(),
+    email: z.string().max(4000).nullable(),
+    phone: z.string().max(4000).nullable(),
+    location: z.string().max(4000).nullable(),
+    summary: z.string().max(4000).nullable(),
+    experience: z.array(zExperienceItem).max(50),
+    education: z.array(zEducationItem).max(30),
+    skills: z.array(zSkillItem).max(100),
+    projects: z.array(zProjectItem).max(50),
+    languages: z.array(zLanguageItem).max(20),
+    references: z.array(zReferenceItem).max(20),
+    links: z.array(zLinkItem).max(10)
+});
+
+export const zAssistantMessage = z.object({
+    role: z.enum(['user', 'assistant']),
+    text: z.string().min(1).max(4000),
+    isApplied: z.boolean().optional()
+});
+
+export const zAssistantRequest = z.object({
+    cv: zAssistantCv,
+    messages: z.array(zAssistantMessage).max(41)
+});
+
+/**
+ * An Operation whose values may be incomplete or over a limit. `validationErrors` is present when a save would reject them. A `set` carries one field.
+ */
+export const zImportOperation = z.union([
+    z.object({
+        type: z.enum(['set']),
+        section: z.enum(['personal']),
+        values: z.object({
+            fullName: z.string().optional(),
+            headline: z.string().optional(),
+            email: z.string().optional(),
+            phone: z.string().optional(),
+            location: z.string().optional()
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    }),
+    z.object({
+        type: z.enum(['set']),
+        section: z.enum(['summary']),
+        values: z.object({
+            summary: z.string()
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['experience']),
+        values: z.object({
+            role: z.string(),
+            organization: z.string(),
+            city: z.string().nullable(),
+            startMonth: z.string().nullable(),
+            isStartYearOnly: z.boolean(),
+            endMonth: z.string().nullable(),
+            isEndYearOnly: z.boolean(),
+            isCurrent: z.boolean(),
+            bullets: z.array(z.string())
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['education']),
+        values: z.object({
+            school: z.string(),
+            degree: z.string().nullable(),
+            field: z.string().nullable(),
+            startMonth: z.string().nullable(),
+            isStartYearOnly: z.boolean(),
+            endMonth: z.string().nullable(),
+            isEndYearOnly: z.boolean()
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['skills']),
+        values: z.object({
+            name: z.string()
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['projects']),
+        values: z.object({
+            name: z.string(),
+            description: z.string().nullable(),
+            url: z.string().nullable()
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['languages']),
+        values: z.object({
+            language: z.string(),
+            level: zLanguageLevel.and(z.string()).nullable()
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['references']),
+        values: z.object({
+            name: z.string(),
+            position: z.string().nullable(),
+            contact: z.string().nullable()
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    }),
+    z.object({
+        type: z.enum(['add']),
+        section: z.enum(['links']),
+        values: z.object({
+            kind: zLinkKind,
+            url: z.string()
+        }),
+        source: z.enum(['user_text']),
+        validationErrors: z.array(zFieldError).optional()
+    })
+]);
+
+export const zImportResult = z.object({
+    operations: z.array(zImportOperation),
+    droppedValueCount: z.int().gte(0),
+    usage: zUsage
 });

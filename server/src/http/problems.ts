@@ -69,18 +69,25 @@ export const problemSchema = z
   });
 
 type Problem = z.infer<typeof problemSchema>;
-type ProblemOptions = Pick<Problem, 'detail' | 'errors' | 'cv' | 'resetsAt'> & ErrorOptions;
 
-/** Thrown anywhere under a route handler, and sent as a problem document. `cause` is only logged. */
+interface ProblemOptions extends Pick<Problem, 'detail' | 'errors' | 'cv' | 'resetsAt'> {
+  /** Logged, and never sent. */
+  cause?: unknown;
+  retryAfterSeconds?: number;
+}
+
+/** Thrown anywhere under a route handler, and sent as a problem document. */
 export class ProblemError extends Error {
   readonly problem: Problem;
+  readonly retryAfterSeconds: number | undefined;
 
   constructor(
     readonly code: ProblemCode,
-    { cause, ...members }: ProblemOptions = {},
+    { cause, retryAfterSeconds, ...members }: ProblemOptions = {},
   ) {
     super(PROBLEM_TYPES[code].title, { cause });
     this.name = 'ProblemError';
     this.problem = { type: `urn:sayfa:problem:${code}`, ...PROBLEM_TYPES[code], code, ...members };
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }

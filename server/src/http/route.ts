@@ -2,14 +2,13 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import type { ProblemCode } from './problems.js';
+import type { RateLimitName } from './rateLimiter.js';
 
 export interface BodyFormat {
   mediaType: string;
   /** Middleware that fills `request.body`. It runs after authentication and rate limiting. */
   parse: RequestHandler;
 }
-
-export type RateLimitName = 'signIn' | 'refresh' | 'write';
 
 export interface AuthenticatedSession {
   userId: string;
@@ -29,10 +28,12 @@ interface RouteContract<Params, Query, Body, Result> {
   body?: z.ZodType<Body>;
   /** JSON unless given. */
   bodyFormat?: BodyFormat;
-  /** The handler's result is sent with this status, unless the handler has already responded. */
+  /** The handler's result is sent this way, unless the handler changes the status or redirects. */
   response: { status: number; description: string; schema?: z.ZodType<Result>; mediaType?: string };
   /** The handler's own codes. Those of authentication, rate limits and validation are implied. */
   problems?: ProblemCode[];
+  /** A problem that means the work is already done, and so gets the success status. */
+  successProblem?: ProblemCode;
 }
 
 interface RouteInput<Params, Query, Body> {
@@ -61,8 +62,6 @@ interface UserRoute<Params, Query, Body, Result> extends RouteContract<
   Body,
   Result
 > {
-  /** Runs the handler for the token of a deleted account instead of answering account_deleted. */
-  isDeletedAccountAllowed?: boolean;
   handle(
     input: RouteInput<Params, Query, Body> & AuthenticatedSession,
     dependencies: Dependencies,

@@ -1,0 +1,66 @@
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Transaction } from '../db/database.js';
+import {
+  cvs,
+  educationItems,
+  experienceItems,
+  languageItems,
+  linkItems,
+  projectItems,
+  referenceItems,
+  skillItems,
+} from '../db/schema/index.js';
+import type { CvContent } from './cvSchemas.js';
+import { LIST_SECTIONS, type ListSection } from './itemSchemas.js';
+
+const ITEM_TABLES = {
+  experience: experienceItems,
+  education: educationItems,
+  skills: skillItems,
+  projects: projectItems,
+  languages: languageItems,
+  references: referenceItems,
+  links: linkItems,
+};
+
+/** A subquery on `cvs` that yields the items of `section` as a JSON array, in display order. */
+export function selectItems<Section extends ListSection>(
+  section: Section,
+): SQL<CvContent[Section]> {
+  const table = ITEM_TABLES[section];
+  const { cvId, order, ...fields } = getTableColumns(ITEM_TABLES[section as ListSection]);
+  const pairs = Object.entries(fields).map(([name, column]) => sql`${name}::text, ${column}`);
+  const item = sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+  const query = sql`select json_agg(${item} order by ${order}) from ${table} where ${cvId} = ${cvs.id}`;
+  return sql`coalesce((${query}), '[]')`;
+}
+
+/** Runs all `statements` as the common table expressions of one statement, in one round trip. */
+async function executeTogether(transaction: Transaction, statements: SQLWrapper[]): Promise<void> {
+  const expressions = statements.map(
+    (statement, index) => sql`${sql.identifier(`statement_${index}`)} as (${statement.getSQL()})`,
+  );
+  await transaction.execute(sql`with ${sql.join(expressions, sql`, `)} select`);
+}
+
+export async function deleteItems(transaction: Transaction, cvId: string): Promise<void> {
+  await executeTogether(
+    transaction,
+    Object.values(ITEM_TABLES).map(table => transaction.delete(table).where(eq(table.cvId, cvId))),
+  );
+}
+
+export async function insertItems(
+  transaction: Transaction,
+  cvId: string,
+  content: CvContent,
+): Promise<void> {
+  const inserts = LIST_SECTIONS.filter(section => content[section].length > 0).map(section =>
+    transaction
+      .insert(ITEM_TABLES[section])
+      .values(content[section].map((item, order) => ({ ...item, cvId, order }))),
+  );
+  if (inserts.length > 0) {
+    await executeTogether(transaction, inserts);
+  }
+}

@@ -1,0 +1,60 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config.js';
+import { SECOND_MS } from '../time.js';
+
+export const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
+const STATEMENT_TIMEOUT_MS = 10 * SECOND_MS;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Queryable = Database | Transaction;
+
+export function createDatabase(config: Config, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+  });
+
+  function logConnectionError(error: Error): void {
+    logger.warn({ error }, 'Database connection lost');
+  }
+  // An unhandled 'error' event ends the process. The pool emits it for idle connections, and the
+  // client for those that are checked out.
+  pool.on('error', logConnectionError);
+  pool.on('acquire', client => client.on('error', logConnectionError));
+  pool.on('release', (_error, client) => client.off('error', logConnectionError));
+
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/**
+ * Use instead of `database.transaction`, which never releases its connection when BEGIN fails, so
+ * that a PostgreSQL restart under load would exhaust the pool.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  run: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_OPTIONS).transaction(run);
+  } finally {
+    client.release();
+  }
+}
+
+/** For a statement that returns exactly one row, such as an unconditional upsert. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, received ${rows.length}`);
+  }
+  return row;
+}

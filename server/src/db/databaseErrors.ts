@@ -1,0 +1,31 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+const UNIQUE_VIOLATION = '23505';
+
+/** SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), and socket errors. */
+const UNAVAILABLE_CODE_PATTERN =
+  /^(08|53|57|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)/;
+
+/** pg raises these without a code. */
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+
+function getDriverError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  const driverError = getDriverError(error);
+  return driverError instanceof pg.DatabaseError && driverError.code === UNIQUE_VIOLATION;
+}
+
+export function isDatabaseUnavailable(error: unknown): boolean {
+  const driverError = getDriverError(error);
+  if (!(driverError instanceof Error)) {
+    return false;
+  }
+  return 'code' in driverError
+    ? UNAVAILABLE_CODE_PATTERN.test(String(driverError.code))
+    : UNAVAILABLE_MESSAGE_PATTERN.test(driverError.message);
+}

@@ -1,0 +1,44 @@
+import type { Logger } from 'pino';
+import { deriveKeys, type Keys } from './auth/crypto.js';
+import type { IdentityProviders } from './auth/identityProvider.js';
+import type { Config } from './config.js';
+import { createDatabase, type Database } from './db/database.js';
+import type { PurchaseVerifier } from './entitlements/purchaseVerifier.js';
+import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
+import type { ModelClient } from './llm/modelClient.js';
+import { createLogger } from './logger.js';
+import type { Clock } from './time.js';
+
+/** The outside services, which each entry point chooses. */
+export interface ExternalServices {
+  identityProviders: IdentityProviders;
+  modelClient: ModelClient | null;
+  purchaseVerifier: PurchaseVerifier | null;
+}
+
+export interface Dependencies extends ExternalServices {
+  config: Config;
+  clock: Clock;
+  database: Database;
+  keys: Keys;
+  logger: Logger;
+  rateLimiter: RateLimiter;
+}
+
+export function createDependencies(
+  config: Config,
+  services: ExternalServices,
+  logger = createLogger(config.logLevel),
+): Dependencies {
+  const database = createDatabase(config, logger);
+  const keys = deriveKeys(config.secretKey);
+  return {
+    ...services,
+    config,
+    clock: { now: () => new Date() },
+    database,
+    keys,
+    logger,
+    rateLimiter: createRateLimiter(database.$client, config.rateLimits, keys.rateLimit),
+  };
+}
