@@ -1,0 +1,58 @@
+export const cvList = {
+  title: 'My CVs',
+  newCv: 'New CV',
+  offline: "You're offline. Changes will sync later.",
+  refreshFailed: "Couldn't refresh your CVs.",
+  empty: {
+    title: 'No CVs yet',
+    message: 'Start from scratch, or bring in an old CV from a PDF.',
+  },
+  loadFailed: {
+    title: "Couldn't load your CVs",
+    message: "They're safe in your account. Try again in a moment.",
+  },
+  loadOffline: {
+    title: "You're offline",
+    message: 'Your CVs will appear when you reconnect. You can start a new one now.',
+  },
+  edited: { today: 'Edited today', yesterday: 'Edited yesterday', other: 'Edited {{date}}' },
+  waitingToSync: 'Waiting to sync',
+  syncing: 'Syncing',
+  refused: {
+    cvLimit: 'Not synced: your account is full. Delete another CV to make room.',
+    photo: "Not synced: the photo wasn't accepted. Choose another one and save.",
+    parts: 'Not synced. Check these and save again: {{parts}}.',
+    other: "Not synced: this version wasn't accepted. Check it and save again.",
+    action: 'Open CV',
+  },
+  actions: {
+    more: 'More actions for {{title}}',
+    edit: 'Edit',
+    duplicate: 'Duplicate',
+  },
+  copyWord: 'copy',
+  duplicated: 'CV duplicated',
+  deleted: 'CV deleted',
+  storageFailed: "Couldn't save the change on this phone. Free up some space and try again.",
+  confirmDelete: {
+    title: 'Delete this CV?',
+    message: "“{{title}}” will be deleted from all your devices. This can't be undone.",
+  },
+  limit: {
+    title: 'You have {{limit}} CVs',
+    message: "That's the most an account can hold. Delete one you no longer need to add another.",
+  },
+  newCvSheet: {
+    titlePlaceholder: 'For example, Design roles',
+    startWith: 'Start with',
+    blank: 'A blank CV',
+    blankHint: 'Start from scratch',
+    fromPdf: 'Fill from PDF',
+    fromPdfHint: 'Use an old CV',
+    importsLeft_one: '{{count}} import left today',
+    importsLeft_other: '{{count}} imports left today',
+    noImportsLeft: 'No imports left today',
+    needsConnection: 'Needs a connection',
+    create: 'Create CV',
+  },
+};

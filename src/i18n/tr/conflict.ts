@@ -1,0 +1,33 @@
+import type { conflict as english } from '../en/conflict';
+
+export const conflict: typeof english = {
+  editedElsewhere: {
+    title: 'Başka telefonda düzenlendi',
+    message:
+      '“{{title}}” için iki sürüm var. Sizinkini tutun ya da diğer telefondakini yükleyin. Seçmediğiniz sürüm silinir.',
+    mine: 'Benimkini tut',
+    theirs: 'Diğerini yükle',
+  },
+  deletedElsewhere: {
+    title: 'Başka telefonda silindi',
+    message: '“{{title}}” başka bir telefonda silindi, ancak bu telefonda değişiklikleriniz var.',
+    mine: 'Yeni CV olarak tut',
+    theirs: 'Buradan da sil',
+  },
+  editedBeforeDeletion: {
+    title: 'Daha yeni bir sürüm var',
+    message:
+      '“{{title}}” bu telefonda silindi, ancak başka bir telefonda yapılmış, henüz görmediğiniz değişiklikler var.',
+    mine: 'Yine de sil',
+    theirs: "CV'yi tut",
+  },
+  thisPhone: 'Bu telefon',
+  otherPhone: 'Diğer telefon',
+  deleted: 'Silindi',
+  changedAt: { today: 'Bugün, {{time}}', yesterday: 'Dün, {{time}}', other: '{{date}}, {{time}}' },
+  differences: 'Farklı olanlar',
+  parts: { template: 'Şablon', photo: 'Fotoğraf' },
+  unsavedEdits: '“{{choice}}” kaydedilmemiş değişikliklerinizi de siler.',
+  later: 'Sonra karar ver',
+  review: 'Hangisi kalsın, seçin',
+};

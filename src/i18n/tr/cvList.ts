@@ -1,0 +1,61 @@
+import type { cvList as english } from '../en/cvList';
+
+export const cvList: typeof english = {
+  title: "CV'lerim",
+  newCv: 'Yeni CV',
+  offline: 'Çevrimdışısınız. Değişiklikler sonra eşitlenecek.',
+  refreshFailed: "CV'leriniz yenilenemedi.",
+  empty: {
+    title: "Henüz CV'niz yok",
+    message: "Sıfırdan başlayın ya da eski CV'nizi PDF'ten aktarın.",
+  },
+  loadFailed: {
+    title: "CV'leriniz yüklenemedi",
+    message: 'Hepsi hesabınızda güvende. Biraz sonra tekrar deneyin.',
+  },
+  loadOffline: {
+    title: 'Çevrimdışısınız',
+    message: "CV'leriniz bağlantı gelince görünecek. Bu arada yeni bir CV oluşturabilirsiniz.",
+  },
+  edited: { today: 'Bugün düzenlendi', yesterday: 'Dün düzenlendi', other: 'Düzenlendi: {{date}}' },
+  waitingToSync: 'Eşitleme bekliyor',
+  syncing: 'Eşitleniyor',
+  refused: {
+    cvLimit: "Eşitlenemedi: hesabınız dolu. Yer açmak için başka bir CV'yi silin.",
+    photo: 'Eşitlenemedi: fotoğraf kabul edilmedi. Başka bir fotoğraf seçip kaydedin.',
+    parts: 'Eşitlenemedi. Şunları kontrol edip yeniden kaydedin: {{parts}}.',
+    other: 'Eşitlenemedi: bu sürüm kabul edilmedi. Kontrol edip yeniden kaydedin.',
+    action: "CV'yi aç",
+  },
+  actions: {
+    more: '{{title}} için diğer işlemler',
+    edit: 'Düzenle',
+    duplicate: 'Çoğalt',
+  },
+  copyWord: 'kopya',
+  duplicated: 'CV çoğaltıldı',
+  deleted: 'CV silindi',
+  storageFailed: 'Değişiklik telefona kaydedilemedi. Yer açıp tekrar deneyin.',
+  confirmDelete: {
+    title: 'Bu CV silinsin mi?',
+    message: '“{{title}}” tüm cihazlarınızdan silinecek. Bu işlem geri alınamaz.',
+  },
+  limit: {
+    title: "{{limit}} CV'niz var",
+    message:
+      'Bir hesapta daha fazla CV tutulamaz. Yenisini eklemek için kullanmadığınız birini silin.',
+  },
+  newCvSheet: {
+    titlePlaceholder: 'Örneğin, Tasarım başvuruları',
+    startWith: 'Nasıl başlayalım?',
+    blank: 'Boş CV',
+    blankHint: 'Sıfırdan başlayın',
+    fromPdf: "PDF'ten doldur",
+    fromPdfHint: "Eski CV'nizi kullanın",
+    importsLeft_one: 'Bugün {{count}} hak kaldı',
+    importsLeft_other: 'Bugün {{count}} hak kaldı',
+    noImportsLeft: 'Bugünkü hak doldu',
+    needsConnection: 'Bağlantı gerekir',
+    create: 'CV oluştur',
+  },
+};

@@ -1,0 +1,48 @@
+import type { settings as english } from '../en/settings';
+
+const UNSYNCED_MESSAGE =
+  "{{count}} CV'deki değişiklikler yalnızca bu telefonda. Şimdi çıkış yaparsanız bu değişiklikler kaybolur.";
+
+export const settings: typeof english = {
+  title: 'Ayarlar',
+  plan: {
+    free: 'Ücretsiz plan',
+    pro: { monthly: 'Aylık Pro', yearly: 'Yıllık Pro', none: 'Pro' },
+    signedInWith: { platform: 'Apple hesabıyla', google: 'Google hesabıyla' },
+    renews: 'İptal etmezseniz {{date}} tarihinde yenilenir.',
+    expired: 'Pro aboneliğiniz {{date}} tarihinde sona erdi.',
+    goPro: "Pro'ya geç",
+    manage: 'Yönet',
+    assistantMessages: 'Asistan mesajı',
+    pdfImports: "PDF'ten doldurma",
+    remaining: '{{remaining}}/{{limit}} kaldı',
+    loadFailed: 'Plan bilginiz yüklenemedi.',
+    storeFailed: 'Mağaza açılamadı. Mağaza hesabınızdaki Abonelikler bölümüne bakın.',
+  },
+  language: 'Dil',
+  appearance: { title: 'Görünüm', system: 'Sistem', light: 'Açık', dark: 'Koyu' },
+  account: 'Hesap',
+  download: {
+    action: 'Verilerimi indir',
+    failed: 'Verileriniz hazırlanamadı. Tekrar deneyin.',
+    fromCacheTitle: 'Bu kopya eksik olabilir',
+    fromCacheMessage:
+      'Eşitleme yapılamadığı için dosyada yalnızca bu telefondaki veriler var. Diğer cihazlarınızdaki değişiklikler için çevrimiçiyken yeniden indirin.',
+  },
+  signOut: {
+    action: 'Çıkış yap',
+    title: 'Çıkış yapılsın mı?',
+    message: "CV'leriniz hesabınızda kalır, yalnızca bu telefondan kaldırılır.",
+    unsyncedTitle: 'Eşitlenmemiş değişiklikler var',
+    unsyncedMessage_one: UNSYNCED_MESSAGE,
+    unsyncedMessage_other: UNSYNCED_MESSAGE,
+    unsyncedAction: 'Yine de çıkış yap',
+  },
+  about: 'Hakkında',
+  version: 'Sürüm',
+  licences: {
+    title: 'Lisanslar',
+    fonts: 'Yazı tipleri',
+    libraries: 'Kitaplıklar',
+  },
+};

@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Group } from '../../components/Group';
+import { Icon, type IconName } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
+import { selectUsage } from '../../store/accountSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { RADIUS, SPACING, useThemedStyles, type Colors } from '../../theme';
+
+export type StartMode = 'blank' | 'fromPdf';
+
+interface StartModePickerProps {
+  value: StartMode;
+  isOnline: boolean;
+  onChange: (mode: StartMode) => void;
+}
+
+export function StartModePicker({ value, isOnline, onChange }: StartModePickerProps) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const nowMs = useNow();
+  const usage = useAppSelector(state => selectUsage(state, nowMs));
+
+  function getImportHint(): string {
+    if (!isOnline) {
+      return t('cvList.newCvSheet.needsConnection');
+    }
+    if (usage === null) {
+      return t('cvList.newCvSheet.fromPdfHint');
+    }
+    const count = usage.importLimit - usage.importUsed;
+    return count > 0
+      ? t('cvList.newCvSheet.importsLeft', { count })
+      : t('cvList.newCvSheet.noImportsLeft');
+  }
+
+  return (
+    <Group caption={t('cvList.newCvSheet.startWith')}>
+      <View role="radiogroup" aria-label={t('cvList.newCvSheet.startWith')} style={styles.options}>
+        <StartModeOption
+          icon="create-outline"
+          title={t('cvList.newCvSheet.blank')}
+          hint={t('cvList.newCvSheet.blankHint')}
+          isSelected={value === 'blank'}
+          onPress={() => onChange('blank')}
+        />
+        <StartModeOption
+          icon="document-attach-outline"
+          title={t('cvList.newCvSheet.fromPdf')}
+          hint={getImportHint()}
+          isSelected={value === 'fromPdf'}
+          isDisabled={!isOnline}
+          onPress={() => onChange('fromPdf')}
+        />
+      </View>
+    </Group>
+  );
+}
+
+interface StartModeOptionProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  isSelected: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+function StartModeOption({
+  icon,
+  title,
+  hint,
+  isSelected,
+  isDisabled,
+  onPress,
+}: StartModeOptionProps) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${title}, ${hint}`}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selectedOption]}
+    >
+      <View style={styles.icons}>
+        <Icon name={icon} />
+        {isSelected && <Icon name="checkmark-circle" size="medium" color="primary" />}
+      </View>
+      <AppText variant="calloutStrong">{title}</AppText>
+      <AppText variant="caption" color="mutedText">
+        {hint}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    options: { flexDirection: 'row', gap: SPACING.sm },
+    option: {
+      flex: 1,
+      padding: SPACING.md,
+      borderRadius: RADIUS.field,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+    },
+    selectedOption: { borderColor: colors.primary },
+    icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.sm },
+  });
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../components/DialogProvider';
+import { selectDataCounts } from '../../store/cvSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { signOut } from '../../store/sessionThunks';
+
+export function useSignOut() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { unsyncedCount } = useAppSelector(selectDataCounts);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  async function confirmSignOut() {
+    const isConfirmed = await confirm(
+      unsyncedCount > 0
+        ? {
+            title: t('settings.signOut.unsyncedTitle'),
+            message: t('settings.signOut.unsyncedMessage', { count: unsyncedCount }),
+            confirmLabel: t('settings.signOut.unsyncedAction'),
+            isDestructive: true,
+          }
+        : {
+            title: t('settings.signOut.title'),
+            message: t('settings.signOut.message'),
+            confirmLabel: t('settings.signOut.action'),
+          },
+    );
+    if (isConfirmed) {
+      setIsSigningOut(true);
+      await dispatch(signOut());
+    }
+  }
+
+  return { isSigningOut, confirmSignOut };
+}
