@@ -82,7 +82,15 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['/server', '/src/generated', '/captures', '/ios', '/android', 'build'],
+  ignorePatterns: [
+    '/server',
+    '/src/generated',
+    '/assets',
+    '/captures',
+    '/ios',
+    '/android',
+    'build',
+  ],
   settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js', '.json'] } } },
   rules: {
     'func-style': ['error', 'declaration'],
