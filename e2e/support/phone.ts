@@ -1,0 +1,113 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type FileChooser, type Page, type Route } from '@playwright/test';
+import type { FakeOptions } from '../../dev/browser/fakes/fakeOptions';
+import { fetchTestIdToken } from '../../server/dev/signInClient';
+import type { Account } from './account';
+import { createSamplePhoto } from './samplePhoto';
+import { getServerUrls } from './serverUrls';
+
+type Action = () => Promise<unknown>;
+
+async function fetchOutsideBrowser(route: Route) {
+  await route.fulfill({ response: await route.fetch() });
+}
+
+/** The app in one browser context: what a user does to the device rather than inside a screen. */
+export class Phone {
+  private readonly appFilesPattern = `${getServerUrls().previewUrl}/**`;
+  private readonly signInButton;
+  private fakeOptions: FakeOptions = {};
+
+  constructor(readonly page: Page) {
+    this.signInButton = page.getByRole('button', { name: /Google/ });
+  }
+
+  async open() {
+    await this.page.goto(`${getServerUrls().previewUrl}/`);
+  }
+
+  /** Force-quits and relaunches: memory is lost, storage stays. */
+  async reopen() {
+    await this.page.reload();
+  }
+
+  /** Opens the app if necessary and signs in without the identity provider's page. */
+  async signIn({ subject }: Pick<Account, 'subject'>) {
+    const idToken = await fetchTestIdToken({ baseUrl: getServerUrls().apiUrl, subject });
+    await this.setFakeOptions({ idToken });
+    await this.signInButton.click();
+    await this.waitForSignIn();
+    await this.setFakeOptions({ idToken: undefined });
+  }
+
+  /** Presses the Google button and resolves to the identity provider's page. */
+  async openProviderPage(): Promise<Page> {
+    await this.openOnce();
+    const [providerPage] = await Promise.all([
+      this.page.context().waitForEvent('page'),
+      this.signInButton.click(),
+    ]);
+    return providerPage;
+  }
+
+  async signInThroughProvider({ subject }: Pick<Account, 'subject'>) {
+    const providerPage = await this.openProviderPage();
+    await providerPage.getByRole('textbox', { name: 'Subject' }).fill(subject);
+    await providerPage.getByRole('button', { name: 'Continue' }).click({ noWaitAfter: true });
+    await this.waitForSignIn();
+  }
+
+  /** The app's own files stay loadable, as they are on a phone. */
+  async goOffline() {
+    await this.page.context().route(this.appFilesPattern, fetchOutsideBrowser);
+    await this.page.context().setOffline(true);
+  }
+
+  async goOnline() {
+    await this.page.context().setOffline(false);
+    await this.page.context().unroute(this.appFilesPattern, fetchOutsideBrowser);
+  }
+
+  async setFakeOptions(options: FakeOptions) {
+    this.fakeOptions = { ...this.fakeOptions, ...options };
+    await this.openOnce();
+    await this.page.evaluate(
+      json => localStorage.setItem('fakeOptions', json),
+      JSON.stringify(this.fakeOptions),
+    );
+  }
+
+  /** Answers the photo or document picker that `action` opens. */
+  async chooseFile(action: Action, file: Parameters<FileChooser['setFiles']>[0]) {
+    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), action()]);
+    await fileChooser.setFiles(file);
+  }
+
+  /** Picks a sample photo in the picker that `action` opens, and stops at the crop screen. */
+  async openCropScreen(action: Action) {
+    const buffer = await createSamplePhoto();
+    await this.chooseFile(action, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+    await expect(this.page.locator('.crop-mask')).toBeVisible();
+  }
+
+  async pickPhoto(action: Action) {
+    await this.openCropScreen(action);
+    await this.page.locator('.system-dialog button.primary').click();
+  }
+
+  /** Resolves to the file that `action` shares or saves. */
+  async receiveFile(action: Action) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), action()]);
+    return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+
+  private async openOnce() {
+    if (this.page.url() === 'about:blank') {
+      await this.open();
+    }
+  }
+
+  private async waitForSignIn() {
+    await expect(this.signInButton).toHaveCount(0);
+  }
+}
