@@ -1,0 +1,86 @@
+import type { paywall as english } from '../en/paywall';
+
+export const paywall: typeof english = {
+  allowanceReset: {
+    today: 'Haklarınız bugün {{time}} itibarıyla yenilenir.',
+    tomorrow: 'Haklarınız yarın {{time}} itibarıyla yenilenir.',
+  },
+  reasons: {
+    template: {
+      title: 'Her tasarımla paylaşın',
+      message: '{{template}}, {{premiumCount}} Pro şablondan biri.',
+    },
+    assistant: {
+      title: 'Asistanla devam edin',
+      message: 'Bugünkü ücretsiz mesajlarınız bitti.',
+    },
+    import: {
+      title: 'Daha fazla PDF aktarın',
+      message: 'Bugünkü ücretsiz aktarımlarınız bitti.',
+    },
+    upgrade: {
+      title: 'Sayfa Pro ile daha fazlası',
+      message: 'Tüm şablonlar ve her gün çok daha fazla hak.',
+    },
+  },
+  expiredOn: 'Aboneliğiniz {{date}} tarihinde sona erdi.',
+  comparison: {
+    free: 'Ücretsiz',
+    templates: 'Paylaşılabilen şablon',
+    assistant: 'Günlük asistan mesajı',
+    import: 'Günlük PDF aktarımı',
+    rowLabel: '{{feature}}: ücretsiz planda {{free}}, Pro planda {{pro}}',
+  },
+  plans: {
+    label: 'Plan',
+    loading: 'Fiyatlar yükleniyor',
+    monthly: 'Aylık',
+    yearly: 'Yıllık',
+    saving: '%{{percent}} tasarruf',
+    monthlyEquivalent: 'Ayda {{price}}',
+    cancelAnyTime: 'Taahhüt yok',
+  },
+  renewalTerms: {
+    monthly: 'Mağaza hesabınızdan iptal edene kadar her ay {{price}} karşılığında yenilenir.',
+    yearly: 'Mağaza hesabınızdan iptal edene kadar her yıl {{price}} karşılığında yenilenir.',
+  },
+  buy: {
+    monthly: 'Aylık abone ol · {{price}}',
+    yearly: 'Yıllık abone ol · {{price}}',
+  },
+  subscribe: 'Abone ol',
+  purchasing: 'İşlem tamamlanıyor…',
+  restore: 'Satın alımı geri yükle',
+  restoring: 'Satın alımınız aranıyor…',
+  activate: "Pro'yu etkinleştir",
+  activating: 'Pro etkinleştiriliyor…',
+  chooseFreeTemplate: 'Ücretsiz bir şablon seç',
+  offline: 'Çevrimdışısınız. Satın almak veya geri yüklemek için internete bağlanın.',
+  plansFailed: 'Fiyatlar yüklenemedi.',
+  outcomes: {
+    cancelled: 'İşlem iptal edildi. Sizden ücret alınmadı.',
+    purchaseFailed: 'Satın alma tamamlanamadı. Tekrar deneyin.',
+    restoreFailed: 'Mağazaya ulaşılamadı. Tekrar deneyin.',
+    nothingToRestore: 'Bu mağaza hesabında geri yüklenecek bir satın alım yok.',
+    expired: 'Önceki aboneliğiniz sona ermiş. Yeniden başlamak için bir plan seçin.',
+    unconfirmed:
+      'Ödemeniz alındı ancak Pro henüz etkinleşmedi. Satın alımınız güvende; yeniden ödeme yapmayacaksınız.',
+    unreachable: 'Önceki satın alımınız kontrol edilemedi. Birazdan tekrar deneyin.',
+    inUse: 'Bu satın alım başka bir Sayfa hesabına ait. Kullanmak için o hesapla giriş yapın.',
+    invalid:
+      'Mağaza bu satın alımı doğrulamadı. Ücret alındıysa geri yüklemeyi deneyin veya mağazadan iade isteyin.',
+  },
+  success: {
+    title: 'Sayfa Pro etkin',
+    message: '{{templateCount}} şablonun tamamı ve daha yüksek günlük haklar artık sizin.',
+    continue: 'Devam et',
+  },
+  noStore: {
+    title: 'Abonelik şu an sunulmuyor',
+    template:
+      "{{template}} için Pro gerekiyor ancak bu sürümde Pro satın alınamıyor. Aynı CV'yi {{freeCount}} ücretsiz şablondan biriyle paylaşabilirsiniz.",
+    allowance: 'Bu sürümde Pro satın alınamıyor.',
+    upgrade:
+      'Bu sürümde Pro satın alınamıyor. {{freeCount}} ücretsiz şablonu ve günlük haklarınızı kullanmaya devam edebilirsiniz.',
+  },
+};

@@ -1,0 +1,46 @@
+import type { preview as english } from '../en/preview';
+
+export const preview: typeof english = {
+  title: 'Önizleme',
+  subtitle_one: '{{template}} · {{count}} sayfa',
+  subtitle_other: '{{template}} · {{count}} sayfa',
+  changeTemplate: 'Şablonu değiştir',
+  loading: "PDF'niz hazırlanıyor",
+  share: "PDF'yi paylaş",
+  save: "Dosyalar'a kaydet",
+  saved: 'PDF kaydedildi',
+  proNotice: 'Denemek ücretsiz, paylaşmak Pro ile.',
+  renderFailed: {
+    title: 'Önizleme gösterilemedi',
+    message: "CV'niz güvende. Telefonunuzda boş alan olduğundan emin olup tekrar deneyin.",
+  },
+  exportFailed: {
+    share: 'PDF paylaşılamadı.',
+    save: 'PDF kaydedilemedi.',
+  },
+  missingName: {
+    notice: "Paylaşmadan önce CV'nize adınızı ekleyin.",
+    title: 'Önce adınızı ekleyin',
+    message: 'Adınız ilk sayfanın başında ve dosya adında yer alır.',
+    action: 'Adımı ekle',
+  },
+  invalidField: {
+    notice: 'Paylaşmadan önce {{field}} alanını düzeltin.',
+    title: '{{field}} alanını kontrol edin',
+    action: 'Düzelt',
+  },
+  missingPhoto: {
+    notice: "Fotoğrafınız henüz bu telefona inmediği için PDF'de yok.",
+    title: 'Fotoğrafınız henüz inmedi',
+    message:
+      'Bu telefon ve fotoğrafı eklediğiniz telefon internete bağlandığında iner. Dilerseniz düzenleyicide yeniden seçebilirsiniz.',
+    action: 'Fotoğrafsız devam et',
+  },
+  unsupportedCharacters: {
+    notice: "Şu karakterler PDF'de yer almayacak: {{characters}}",
+    title: 'Bazı karakterler yer almayacak',
+    message: "PDF'nin yazı tiplerinde şunlar yok:\n{{characters}}",
+    action: 'Yine de devam et',
+    truncated: '{{characters}} ve {{count}} karakter daha',
+  },
+};

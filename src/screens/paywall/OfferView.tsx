@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Plan } from '../../adapters/billing/types';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { PaywallReason } from '../../navigation/types';
+import { selectAccount } from '../../store/accountSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/networkSlice';
+import { SPACING } from '../../theme';
+import { CheckoutBar } from './CheckoutBar';
+import { PaywallFan } from './PaywallFan';
+import { PaywallLayout } from './PaywallLayout';
+import { PlanComparison } from './PlanComparison';
+import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
+import { formatPrice } from './prices';
+import { useCheckout } from './useCheckout';
+import type { PlanOffer } from './usePlans';
+import { useReasonText } from './useReasonText';
+
+/** Below this usable height the text is set smaller, so that the plans show without scrolling. */
+const COMPACT_HEIGHT = 680;
+/** What everything but the illustration needs at the default text size. */
+const RESERVED_HEIGHT = { compact: 490, regular: 590 };
+const FAN_HEIGHT = { min: 56, max: 280 };
+
+interface OfferViewProps {
+  reason: PaywallReason;
+  offer: PlanOffer;
+  onChooseFreeTemplate: () => void;
+}
+
+export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { title, message } = useReasonText(reason);
+  const allowances = useAppSelector(state => selectAccount(state)?.allowances);
+  const isOnline = useAppSelector(selectIsOnline);
+  const checkout = useCheckout();
+  const [chosenPlan, setChosenPlan] = useState<Plan>();
+  const plan = chosenPlan ?? offer.plans.at(0);
+
+  const usableHeight = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
+  const isCompact = usableHeight < COMPACT_HEIGHT;
+  const spareHeight = usableHeight - RESERVED_HEIGHT[isCompact ? 'compact' : 'regular'];
+
+  return (
+    <PaywallLayout footer={<CheckoutBar plan={plan} checkout={checkout} />}>
+      <PaywallFan
+        tier="pro"
+        height={Math.min(Math.max(spareHeight, FAN_HEIGHT.min), FAN_HEIGHT.max)}
+      />
+      <View style={styles.heading}>
+        <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} align="center">
+          {title}
+        </AppText>
+        <AppText variant={isCompact ? 'callout' : 'body'} color="mutedText" align="center">
+          {message}
+        </AppText>
+      </View>
+      {allowances && <PlanComparison allowances={allowances} isCompact={isCompact} />}
+      {offer.status === 'loading' && <PlanPickerSkeleton />}
+      {offer.status === 'failed' && isOnline && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message={t('paywall.plansFailed')}
+          action={{ label: t('common.retry'), onPress: offer.retry }}
+        />
+      )}
+      {plan && (
+        <>
+          <PlanPicker
+            plans={offer.plans}
+            selectedPlan={plan}
+            isDisabled={checkout.pendingAction !== null}
+            onSelect={setChosenPlan}
+          />
+          <AppText variant="caption" color="mutedText" align="center">
+            {t(`paywall.renewalTerms.${plan.period}`, { price: formatPrice(plan, language) })}
+          </AppText>
+        </>
+      )}
+      {reason === 'template' && (
+        <Button
+          label={t('paywall.chooseFreeTemplate')}
+          variant="secondary"
+          isCompact
+          onPress={onChooseFreeTemplate}
+          style={styles.freeTemplateButton}
+        />
+      )}
+    </PaywallLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs },
+  freeTemplateButton: { alignSelf: 'center' },
+});

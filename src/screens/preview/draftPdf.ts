@@ -1,0 +1,51 @@
+import { v7 as createSortableUuid } from 'uuid';
+import type { FileLocation, FileStore } from '../../adapters/files/types';
+import type { CvContent } from '../../generated';
+import { getPdfFileName } from '../../pdf/fileName';
+import { renderPdf, type RenderedPdf } from '../../pdf/renderPdf';
+import { readPhoto } from '../../store/photoThunks';
+import type { AppThunk } from '../../store/types';
+
+/** The viewer, or the app that received a share, may still be reading an earlier file. */
+export const MAX_TEMPORARY_PDF_COUNT = 3;
+
+export interface DraftPdf extends RenderedPdf {
+  cv: CvContent;
+  /** The CV has a photo whose file is not on this phone, so the PDF shows initials. */
+  isPhotoMissing: boolean;
+}
+
+export function renderDraftPdf(cv: CvContent): AppThunk<Promise<DraftPdf>> {
+  return async dispatch => {
+    const photo = await dispatch(readPhoto(cv.photoKey));
+    const pdf = await renderPdf(cv, photo);
+    return { ...pdf, cv, isPhotoMissing: cv.photoKey !== null && photo === null };
+  };
+}
+
+/**
+ * Writes `pdf` to the cache and removes the oldest files of the same `purpose`. Each file has a
+ * directory of its own, so that its name is the one for the recipient and its URI is new.
+ */
+export async function writeTemporaryPdf(
+  files: FileStore,
+  purpose: 'preview' | 'export',
+  pdf: DraftPdf,
+): Promise<FileLocation> {
+  const parentPath = `pdf/${purpose}`;
+  const directoryNames = await files.listDirectory({ root: 'cache', path: parentPath });
+  const obsoleteNames = directoryNames
+    .sort()
+    .reverse()
+    .slice(MAX_TEMPORARY_PDF_COUNT - 1);
+  // The cache is emptied at each launch, so a failed removal need not stop the export.
+  await Promise.allSettled(
+    obsoleteNames.map(name => files.removePath({ root: 'cache', path: `${parentPath}/${name}` })),
+  );
+  const location: FileLocation = {
+    root: 'cache',
+    path: `${parentPath}/${createSortableUuid()}/${getPdfFileName(pdf.cv)}`,
+  };
+  await files.writeFile(location, pdf.bytes);
+  return location;
+}
