@@ -8,13 +8,13 @@ import { getServerUrls } from './serverUrls';
 
 type Action = () => Promise<unknown>;
 
-async function fetchOutsideBrowser(route: Route) {
-  await route.fulfill({ response: await route.fetch() });
+function abortRequest(route: Route) {
+  return route.abort('internetdisconnected');
 }
 
 /** The app in one browser context: what a user does to the device rather than inside a screen. */
 export class Phone {
-  private readonly appFilesPattern = `${getServerUrls().previewUrl}/**`;
+  private readonly apiPattern = `${getServerUrls().apiUrl}/**`;
   private readonly signInButton;
   private fakeOptions: FakeOptions = {};
 
@@ -57,24 +57,25 @@ export class Phone {
     await this.waitForSignIn();
   }
 
-  /** The app's own files stay loadable, as they are on a phone. */
+  /** Cuts off only the API: the browser's own offline mode would stop the app from reopening. */
   async goOffline() {
-    await this.page.context().route(this.appFilesPattern, fetchOutsideBrowser);
-    await this.page.context().setOffline(true);
+    await this.page.context().route(this.apiPattern, abortRequest);
+    await this.setFakeOptions({ isOffline: true });
   }
 
   async goOnline() {
-    await this.page.context().setOffline(false);
-    await this.page.context().unroute(this.appFilesPattern, fetchOutsideBrowser);
+    await this.page.context().unroute(this.apiPattern, abortRequest);
+    await this.setFakeOptions({ isOffline: false });
   }
 
   async setFakeOptions(options: FakeOptions) {
     this.fakeOptions = { ...this.fakeOptions, ...options };
     await this.openOnce();
-    await this.page.evaluate(
-      json => localStorage.setItem('fakeOptions', json),
-      JSON.stringify(this.fakeOptions),
-    );
+    await this.page.evaluate(json => {
+      localStorage.setItem('fakeOptions', json);
+      // The browser fires this event only in other tabs.
+      window.dispatchEvent(new StorageEvent('storage'));
+    }, JSON.stringify(this.fakeOptions));
   }
 
   /** Answers the photo or document picker that `action` opens. */

@@ -1,15 +1,24 @@
 import type { NetworkMonitor } from '../../../src/adapters/network/types';
+import { readFakeOptions } from './fakeOptions';
 
+/** Follows the browser's online state and the `isOffline` option. */
 export function createFakeNetworkMonitor(): NetworkMonitor {
   return {
     subscribe(listener) {
-      const subscription = new AbortController();
-      function reportState() {
-        listener(navigator.onLine);
+      let reportedIsOnline: boolean | undefined;
+      function reportChange() {
+        const isOnline = navigator.onLine && !readFakeOptions().isOffline;
+        if (isOnline !== reportedIsOnline) {
+          reportedIsOnline = isOnline;
+          listener(isOnline);
+        }
       }
-      window.addEventListener('online', reportState, { signal: subscription.signal });
-      window.addEventListener('offline', reportState, { signal: subscription.signal });
-      reportState();
+
+      const subscription = new AbortController();
+      for (const eventName of ['online', 'offline', 'storage']) {
+        window.addEventListener(eventName, reportChange, { signal: subscription.signal });
+      }
+      reportChange();
       return () => subscription.abort();
     },
   };

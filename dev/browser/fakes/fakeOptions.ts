@@ -4,6 +4,7 @@ import { BILLING_SCENARIOS } from '../../billing/createFakeBilling';
 const fakeOptionsSchema = z.strictObject({
   /** Skips the identity provider's page and signs in with this token. */
   idToken: z.string().optional(),
+  isOffline: z.boolean().default(false),
   photoPermission: z.enum(['granted', 'denied']).default('granted'),
   /** `true` models Android, `false` iOS, whose share sheet already saves to files. */
   canSaveFile: z.boolean().default(true),
