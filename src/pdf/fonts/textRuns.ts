@@ -36,7 +36,7 @@ function createRun(text: string, fontId: FontId, style: FontStyle): TextRun | nu
 }
 
 function createFallbackRuns(segment: string, style: FontStyle): TextRun[] {
-  for (const fontId of [style.font, ...getFallbackFontIds(getFont(style.font).pack)]) {
+  for (const fontId of [style.font, ...getFallbackFontIds(getFont(style.font))]) {
     const run = createRun(segment, fontId, style);
     if (run) {
       return [run];

@@ -1,14 +1,26 @@
 import { positionBox, type Box, type LayoutNode } from './box';
-import { CONTENT_BOTTOM, CONTENT_HEIGHT, MARGIN } from './page';
+import { CONTENT_BOTTOM } from './page';
+
+export interface AvailableSpace {
+  width: number;
+  maxHeight: number;
+}
 
 /** The unit of pagination: a block is never split. It is measured only when its page is needed. */
 export interface Block {
   /** Dropped at the top of a page. */
   spaceBefore: number;
-  /** How much of `spaceBefore` may be given up to keep a column on one page. */
+  /** How much of `spaceBefore` may be given up to fit more on the page. */
   spareSpace: number;
   /** Returns a box no taller than `maxHeight`. */
-  createBox(maxHeight: number): Box;
+  createBox(space: AvailableSpace): Box;
+}
+
+/** Where a column lies on one page. It ends at the bottom margin. */
+export interface ColumnFrame {
+  x: number;
+  width: number;
+  top: number;
 }
 
 /** The part of a column that lies on one page. */
@@ -16,71 +28,77 @@ export interface ColumnPage {
   nodes: LayoutNode[];
   top: number;
   bottom: number;
+  /** How many blocks are left for later pages. */
+  remainingBlockCount: number;
 }
 
-interface ColumnFrame {
-  x: number;
-  /** Where the column starts on the first page. */
-  top: number;
-}
-
-interface MeasuredBlock {
-  block: Block;
+/** A block at its position with full spacing. `spareSpace` is that of all blocks up to it. */
+interface PositionedBlock {
   box: Box;
+  bottom: number;
+  spareSpace: number;
 }
 
+/** A larger gap at the foot of a page looks like a fault, so spacing is tightened to fill it. */
+const MAX_BOTTOM_GAP = 70;
 const HEIGHT_TOLERANCE = 0.01;
 
-/** Stops after the block that takes the total height beyond `heightLimit`. */
-function measureBlocks(blocks: Block[], top: number, heightLimit: number): MeasuredBlock[] {
-  const measuredBlocks: MeasuredBlock[] = [];
-  let totalHeight = 0;
+/** The leading `blocks` that fit `frame` when all their spare space is given up. */
+function takeFittingBlocks(blocks: Block[], { width, top }: ColumnFrame): PositionedBlock[] {
+  const fittingBlocks: PositionedBlock[] = [];
   for (const block of blocks) {
-    // The first block shares its page with the header, which must not be left alone on it.
-    const box = block.createBox(
-      measuredBlocks.length === 0 ? CONTENT_BOTTOM - top : CONTENT_HEIGHT,
-    );
-    measuredBlocks.push({ block, box });
-    totalHeight += box.height;
-    if (totalHeight > heightLimit) {
+    const previous = fittingBlocks[fittingBlocks.length - 1];
+    // Only the first block may shrink to this frame. The others move whole to the next page.
+    const box = block.createBox({ width, maxHeight: previous ? Infinity : CONTENT_BOTTOM - top });
+    const bottom = (previous ? previous.bottom + block.spaceBefore : top) + box.height;
+    const spareSpace = previous ? previous.spareSpace + block.spareSpace : 0;
+    if (previous && bottom - spareSpace > CONTENT_BOTTOM) {
       break;
     }
+    fittingBlocks.push({ box, bottom, spareSpace });
   }
-  return measuredBlocks;
+  return fittingBlocks;
 }
 
-/** The share of the spare space to give up so that a slightly long column fits one page. */
-function getCompression(measuredBlocks: MeasuredBlock[], top: number): number {
-  let overflow = top - CONTENT_BOTTOM;
-  let spareSpace = 0;
-  measuredBlocks.forEach(({ block, box }, index) => {
-    overflow += box.height + (index > 0 ? block.spaceBefore : 0);
-    spareSpace += index > 0 ? block.spareSpace : 0;
-  });
-  return overflow > 0 && overflow <= spareSpace ? overflow / spareSpace : 0;
+/** Spacing is tightened only to end the column on this page, or to avoid a large gap. */
+function selectPageBlocks(blocks: Block[], frame: ColumnFrame): PositionedBlock[] {
+  const tightBlocks = takeFittingBlocks(blocks, frame);
+  const looseBlocks = tightBlocks.filter(
+    ({ bottom }) => bottom <= CONTENT_BOTTOM + HEIGHT_TOLERANCE,
+  );
+  const looseBottom = looseBlocks[looseBlocks.length - 1]?.bottom ?? frame.top;
+  const isTight =
+    tightBlocks.length === blocks.length || CONTENT_BOTTOM - looseBottom > MAX_BOTTOM_GAP;
+  return isTight ? tightBlocks : looseBlocks;
 }
 
-/** With `isFirstPageOnly`, only the first of the returned pages is complete. */
+function createColumnPage(
+  pageBlocks: PositionedBlock[],
+  { x, top }: ColumnFrame,
+  remainingBlockCount: number,
+): ColumnPage {
+  const { bottom = top, spareSpace = 0 } = pageBlocks[pageBlocks.length - 1] ?? {};
+  const overflow = Math.max(0, bottom - CONTENT_BOTTOM);
+  const compression = spareSpace > 0 ? overflow / spareSpace : 0;
+  const nodes = pageBlocks.map(block =>
+    positionBox(block.box, x, block.bottom - block.spareSpace * compression - block.box.height),
+  );
+  return { nodes, top, bottom: bottom - overflow, remainingBlockCount };
+}
+
+/** Returns no page for no blocks, and stops after `maxPageCount` pages. */
 export function paginateColumn(
   blocks: Block[],
-  { x, top }: ColumnFrame,
-  isFirstPageOnly: boolean,
+  getFrame: (pageIndex: number) => ColumnFrame,
+  maxPageCount: number,
 ): ColumnPage[] {
-  const heightLimit = isFirstPageOnly ? CONTENT_HEIGHT : Infinity;
-  const measuredBlocks = measureBlocks(blocks, top, heightLimit);
-  const compression = getCompression(measuredBlocks, top);
-  let page: ColumnPage = { nodes: [], top, bottom: top };
-  const pages = [page];
-  for (const { block, box } of measuredBlocks) {
-    const space = page.nodes.length > 0 ? block.spaceBefore - block.spareSpace * compression : 0;
-    let y = page.bottom + space;
-    if (y + box.height > CONTENT_BOTTOM + HEIGHT_TOLERANCE) {
-      page = { nodes: [], top: MARGIN, bottom: MARGIN };
-      pages.push(page);
-      y = MARGIN;
-    }
-    page.nodes.push(positionBox(box, x, y));
-    page.bottom = y + box.height;
+  const pages: ColumnPage[] = [];
+  let remainingBlocks = blocks;
+  while (remainingBlocks.length > 0 && pages.length < maxPageCount) {
+    const frame = getFrame(pages.length);
+    const pageBlocks = selectPageBlocks(remainingBlocks, frame);
+    remainingBlocks = remainingBlocks.slice(pageBlocks.length);
+    pages.push(createColumnPage(pageBlocks, frame, remainingBlocks.length));
   }
   return pages;
 }

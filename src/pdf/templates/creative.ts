@@ -10,16 +10,17 @@ const VIOLET = '#5B21B6';
 const ORANGE = '#F97316';
 const LILAC = '#F1ECFB';
 const PANEL_WIDTH = 200;
+const STRIPE_WIDTH = 26;
 const MAIN_X = PANEL_WIDTH + 22;
 const MAIN_WIDTH = CONTENT_RIGHT - MAIN_X;
 const AVATAR_DIAMETER = 108;
 
 const secondary = createStyle('Poppins-Regular', 9.5, 14, MUTED, -0.01);
 const identity = {
-  name: createStyle('Poppins-Bold', 33, 36, VIOLET, -0.02),
+  name: createStyle('Poppins-Bold', 33, 37, VIOLET, -0.02),
   // A darker orange than the shapes, for a contrast of 4.5:1.
-  headline: createStyle('Poppins-SemiBold', 12.5, 18, '#C2410C'),
-  contact: createStyle('Poppins-Regular', 8.8, 13, MUTED),
+  headline: createStyle('Poppins-SemiBold', 12.5, 19, '#C2410C'),
+  contact: createStyle('Poppins-Regular', 8.6, 13, MUTED, -0.01),
 };
 
 function decorateHeading(label: Box): Box {
@@ -59,6 +60,7 @@ export const creative: Template = {
     x: MARGIN,
     width: PANEL_WIDTH - MARGIN - 16,
     sections: SIDEBAR_SECTIONS,
+    holdsAvatar: true,
     title: createStyle('Poppins-SemiBold', 9.5, 14),
     dates: { placement: 'below', style: secondary },
   },
@@ -66,7 +68,7 @@ export const creative: Template = {
   createHeader(cv) {
     // The last word of the name takes its own line.
     const name = cv.name.replace(/ (\S+)$/, '\n$1');
-    const box = createIdentity({ ...cv, name }, identity, MAIN_WIDTH - 16);
+    const box = createIdentity({ ...cv, name }, identity, MAIN_WIDTH);
     const avatar = {
       diameter: AVATAR_DIAMETER,
       fill: VIOLET,
@@ -74,18 +76,18 @@ export const creative: Template = {
       color: WHITE,
     } as const;
     const height = Math.max(box.height, AVATAR_DIAMETER);
-    const top = MARGIN + height + 22;
     return {
       nodes: [positionBox(box, MAIN_X, MARGIN + (height - box.height) / 2)],
       avatar: createAvatar(cv, avatar, MARGIN, MARGIN),
-      mainTop: top,
+      mainTop: MARGIN + height + 22,
     };
   },
 
-  createBackground({ isFirstPage }) {
+  createBackground({ isFirstPage, sidebar }) {
+    const width = isFirstPage || sidebar ? PANEL_WIDTH : STRIPE_WIDTH;
     return [
-      createRectangle({ x: 0, y: 0, width: PANEL_WIDTH, height: PAGE_HEIGHT }, { fill: LILAC }),
-      createCircle(PAGE_WIDTH, 0, isFirstPage ? 80 : 46, { fill: ORANGE }),
+      createRectangle({ x: 0, y: 0, width, height: PAGE_HEIGHT }, { fill: LILAC }),
+      createCircle(PAGE_WIDTH, 0, isFirstPage ? 70 : 44, { fill: ORANGE }),
     ];
   },
 };

@@ -10,7 +10,7 @@ const RED = '#B3261E';
 
 const byline = createStyle('Newsreader-Italic', 10.8, 14, RED);
 const identity = {
-  name: createStyle('Fraunces-SemiBold', 44, 50, INK, -0.02),
+  name: createStyle('Fraunces-SemiBold', 44, 55, INK, -0.02),
   headline: createStyle('Newsreader-SemiBold', 13, 16, RED, 0.02),
   contact: createStyle('Newsreader-Regular', 10.3, 13.5, MUTED),
 };
@@ -45,7 +45,7 @@ export const editorial: Template = {
     bulletColor: INK,
     skills: { kind: 'grid', columnCount: 3 },
     languages: { kind: 'grid', columnCount: 3 },
-    spacing: { aboveHeading: 15, belowHeading: 4, betweenEntries: 10 },
+    spacing: { aboveHeading: 16, belowHeading: 4, betweenEntries: 10 },
   },
 
   createHeader(cv) {

@@ -36,7 +36,7 @@ export const elegant: Template = {
     const header = createCenteredHeader(
       cv,
       {
-        name: createStyle('CormorantGaramond-SemiBold', 35, 38, WINE),
+        name: createStyle('CormorantGaramond-SemiBold', 35, 40, WINE),
         headline: createStyle('EBGaramond-Italic', 14, 17, MUTED),
         contact: createStyle('EBGaramond-Regular', 10.3, 13, MUTED),
       },

@@ -96,8 +96,7 @@ export const horizon: Template = {
   createBackground({ isFirstPage, main }) {
     const x = MARGIN + INDENT + TIMELINE_X;
     const paint = { stroke: '#A9D3D7', strokeWidth: 1.2 };
-    const timeline =
-      main.nodes.length > 0 ? [createLine(x, main.top + 8, x, main.bottom, paint)] : [];
+    const timeline = main ? [createLine(x, main.top + 8, x, main.bottom, paint)] : [];
     return isFirstPage ? timeline : [...createSky(16, 12), ...timeline];
   },
 };

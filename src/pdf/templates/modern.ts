@@ -64,10 +64,11 @@ export const modern: Template = {
   },
 
   createBackground(page) {
-    const bottom = Math.max(page.main.bottom, page.sidebar.bottom);
+    if (!page.sidebar) {
+      return [];
+    }
+    const bottom = Math.max(page.sidebar.bottom, page.main?.bottom ?? 0);
     const paint = { stroke: HAIRLINE, strokeWidth: 0.7 };
-    return bottom > page.main.top
-      ? [createLine(DIVIDER_X, page.main.top, DIVIDER_X, bottom, paint)]
-      : [];
+    return [createLine(DIVIDER_X, page.sidebar.top, DIVIDER_X, bottom, paint)];
   },
 };

@@ -10,7 +10,7 @@ const MIST = '#EAF0F2';
 const GUTTER_WIDTH = 104;
 
 const identity = {
-  name: createStyle('Manrope-Bold', 27, 33, '#24414C', -0.02),
+  name: createStyle('Manrope-Bold', 27, 33, '#24414C', -0.005),
   headline: createStyle('Manrope-Regular', 12.5, 17, FJORD),
   contact: createStyle('Manrope-Regular', 9, 13, MUTED),
 };

@@ -12,12 +12,13 @@ import {
   WHITE,
   WIDE_TRACKING,
 } from './blocks/styles';
-import type { Column, Template } from './template';
+import type { Column, ListStyle, Template } from './template';
 
 const FOREST = '#14453A';
 const SAGE = '#C3D9D0';
 const PANEL_X = 392;
-const PANEL_TOP = 112;
+const PANEL_TOP = MARGIN + 48;
+const STRIPE_WIDTH = 22;
 const MAIN_WIDTH = PANEL_X - 22 - MARGIN;
 
 const secondary = createStyle('EBGaramond-Italic', 11, 13.8, MUTED);
@@ -35,6 +36,8 @@ const avatar: AvatarStyle = {
   ring: { color: WHITE, width: 3.5 },
 };
 
+const ruledList: ListStyle = { kind: 'grid', columnCount: 1, ruleColor: '#43705F' };
+
 const main: Column = {
   x: MARGIN,
   width: MAIN_WIDTH,
@@ -50,8 +53,8 @@ const main: Column = {
   },
   dates: { placement: 'right', style: secondary },
   bulletColor: FOREST,
-  skills: { kind: 'grid', columnCount: 1, ruleColor: '#43705F' },
-  languages: { kind: 'grid', columnCount: 1, ruleColor: '#43705F' },
+  skills: { kind: 'grid', columnCount: 2 },
+  languages: { kind: 'grid', columnCount: 2 },
   spacing: { aboveHeading: 22, belowHeading: 7, betweenEntries: 12 },
 };
 
@@ -62,12 +65,15 @@ export const prestige: Template = {
     x: PANEL_X + 22,
     width: CONTENT_RIGHT - PANEL_X - 22,
     sections: SIDEBAR_SECTIONS,
+    holdsAvatar: true,
     body: { ...main.body, color: WHITE },
     title: { ...main.title, size: 11.3, lineHeight: 13.8, color: WHITE },
     subtitle: { ...main.body, color: SAGE },
     link: { ...main.body, size: 10.5, color: WHITE },
     heading: { style: { ...label, color: SAGE }, isUpperCase: true },
     dates: { placement: 'below', style: { ...secondary, color: SAGE } },
+    skills: ruledList,
+    languages: ruledList,
   },
 
   createHeader(cv) {
@@ -81,13 +87,14 @@ export const prestige: Template = {
       ],
       avatar: createAvatar(cv, avatar, (PANEL_X + PAGE_WIDTH) / 2 - radius, PANEL_TOP - radius),
       mainTop: ruleY + 18,
-      sidebarTop: PANEL_TOP + radius + 24,
+      sidebarTop: PANEL_TOP + radius + 20,
     };
   },
 
-  createBackground({ isFirstPage }) {
+  createBackground({ isFirstPage, sidebar }) {
+    const x = isFirstPage || sidebar ? PANEL_X : PAGE_WIDTH - STRIPE_WIDTH;
     const y = isFirstPage ? PANEL_TOP : 0;
-    const bounds = { x: PANEL_X, y, width: PAGE_WIDTH - PANEL_X, height: PAGE_HEIGHT - y };
+    const bounds = { x, y, width: PAGE_WIDTH - x, height: PAGE_HEIGHT - y };
     return [createRectangle(bounds, { fill: FOREST })];
   },
 };

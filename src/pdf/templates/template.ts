@@ -18,7 +18,10 @@ export type DateStyle = { style: TextStyle } & (
   | { placement: 'gutter' }
 );
 
-/** `style` defaults to the body style of the column. */
+/**
+ * `style` defaults to the body style of the column. A grid of several columns takes one more when
+ * all its items are short.
+ */
 export type ListStyle = { style?: TextStyle } & (
   | { kind: 'inline'; separator: ',' | '·' }
   | { kind: 'tags'; paint: Paint; radius: number }
@@ -72,14 +75,16 @@ export interface Header {
 
 export interface PageColumns {
   isFirstPage: boolean;
-  main: ColumnPage;
-  sidebar: ColumnPage;
+  /** `undefined` where the column has no content on this page. */
+  main: ColumnPage | undefined;
+  sidebar: ColumnPage | undefined;
 }
 
 /** A template describes a look. Wrapping and page breaks are the engine's. */
 export interface Template {
   main: Column;
-  sidebar?: Column;
+  /** With `holdsAvatar`, it keeps its space on the first page even when it has no section. */
+  sidebar?: Column & { holdsAvatar?: boolean };
   createHeader(cv: HeaderContent): Header;
   /** Drawn behind every page. */
   createBackground?(page: PageColumns): LayoutNode[];

@@ -4,7 +4,6 @@ import {
   arrangeRow,
   decorateBox,
   EMPTY_BOX,
-  isEmptyBox,
   padBox,
   shrinkToHeight,
   stackBoxes,
@@ -12,20 +11,32 @@ import {
   type Box,
 } from '../../layout/box';
 import { createFlow } from '../../layout/flow';
+import type { Paint } from '../../layout/page';
+import type { AvailableSpace } from '../../layout/pagination';
 import { createCircle, createRule } from '../../layout/shapes';
 import { createText, getXHeight, type TextStyle } from '../../layout/text';
 import type { Column, DateStyle } from '../template';
 import { createChip } from './chip';
 import { createLinkedText, createSeparator } from './inlineText';
 
+type RightDateStyle = Extract<DateStyle, { placement: 'right' }>;
+
 const BULLET_INDENT = 11;
 const BULLET_RADIUS = 1.35;
 const BULLET_GAP = 1.5;
 const DATE_GAP = 14;
 const PARAGRAPH_GAP = 4;
+/** Longer prose is hard to read with a ragged left edge. */
+const MAX_CENTERED_TEXT_LENGTH = 450;
 
 /** Each `\n` in `text` starts a paragraph. */
-export function createProse(text: string, style: TextStyle, width: number, align?: 'center'): Box {
+export function createProse(
+  text: string,
+  style: TextStyle,
+  width: number,
+  columnAlign?: 'center',
+): Box {
+  const align = text.length <= MAX_CENTERED_TEXT_LENGTH ? columnAlign : undefined;
   const paragraphs = text.split('\n').map(paragraph => {
     const box = alignBox(createText(paragraph, style, width, { align }), width, align);
     return tagBox(box, { role: 'P' });
@@ -43,60 +54,65 @@ function createBullets(bullets: string[], { body, bulletColor }: Column, width: 
   return tagBox(stackBoxes(items, BULLET_GAP), { role: 'L' });
 }
 
-function createSplitByline(
-  entry: Entry,
-  column: Column,
-  { style, pillColor, leaderColor }: Extract<DateStyle, { placement: 'right' }>,
+/** The label on the left and the dates on the right, joined by a leader when the label is short. */
+function createDatedLine(
+  createLabel: (maxWidth: number) => Box,
+  dateText: string,
+  { style, pillColor, leaderColor }: RightDateStyle,
   width: number,
 ): Box {
-  const dateText = createText(entry.dates, style, width);
-  const dates = pillColor
-    ? createChip(dateText, { fill: pillColor }, dateText.height, 0)
-    : dateText;
+  const text = tagBox(createText(dateText, style, width), { role: 'P' });
+  const dates = pillColor ? createChip(text, { fill: pillColor }, text.height, 0) : text;
   const dateX = width - dates.width;
-  const subtitle = createText(entry.subtitle, column.subtitle, dateX - DATE_GAP);
-  const row = arrangeRow([
-    { box: subtitle, x: 0 },
+  const label = createLabel(dateX - DATE_GAP);
+  const line = arrangeRow([
+    { box: label, x: 0 },
     { box: dates, x: dateX },
   ]);
-  if (!leaderColor || subtitle.height > column.subtitle.lineHeight) {
-    return row;
+  if (!leaderColor) {
+    return line;
   }
-  const paint = { stroke: leaderColor, strokeWidth: 0.8 };
-  const leader = createRule(subtitle.width + 5, dateX - 5, row.baseline - 0.4, {
-    ...paint,
-    dash: [0.8, 2.4],
-  });
-  return decorateBox(row, [leader]);
+  const paint: Paint = { stroke: leaderColor, strokeWidth: 0.8, dash: [0.8, 2.4] };
+  const isOneLine = label.height < 2 * label.baseline;
+  const leader = createRule(label.width + 5, dateX - 5, line.baseline - 0.4, paint);
+  return isOneLine ? decorateBox(line, [leader]) : line;
 }
 
-/** The organization or school, with the dates unless those are in the gutter. */
-function createByline(entry: Entry, column: Column, width: number): Box {
+/** The title, and below it the organization or school with the dates. */
+function createEntryHead(entry: Entry, column: Column, width: number): Box[] {
   const { dates: dateStyle, align } = column;
-  if (dateStyle.placement === 'right' && entry.subtitle && entry.dates) {
-    return createSplitByline(entry, column, dateStyle, width);
+  const createTitle = (maxWidth: number) =>
+    tagBox(createText(entry.title, column.title, maxWidth, { align }), { role: 'H3' });
+  const createSubtitle = (maxWidth: number) =>
+    tagBox(createText(entry.subtitle, column.subtitle, maxWidth, { align }), { role: 'P' });
+  const createDates = () => tagBox(createText(entry.dates, dateStyle.style, width), { role: 'P' });
+
+  if (!entry.dates || dateStyle.placement === 'gutter') {
+    return [createTitle(width), createSubtitle(width)];
   }
-  const subtitle = createText(entry.subtitle, column.subtitle, width, { align });
-  if (dateStyle.placement === 'gutter') {
-    return subtitle;
+  switch (dateStyle.placement) {
+    case 'below':
+      return [createTitle(width), createSubtitle(width), createDates()];
+    case 'inline': {
+      const separator = createSeparator(column.subtitle, dateStyle.separator);
+      const parts = [createSubtitle(width), createDates()];
+      return [createTitle(width), createFlow(parts, width, { gap: 5, separator, align })];
+    }
+    case 'right':
+      // Only a school without a degree has no subtitle, and it has no bullets to be parted from.
+      return entry.subtitle
+        ? [createTitle(width), createDatedLine(createSubtitle, entry.dates, dateStyle, width)]
+        : [createDatedLine(createTitle, entry.dates, dateStyle, width)];
   }
-  const dates = createText(entry.dates, dateStyle.style, width);
-  if (dateStyle.placement !== 'inline') {
-    return stackBoxes([subtitle, dates]);
-  }
-  const separator = createSeparator(column.subtitle, dateStyle.separator);
-  return createFlow([subtitle, dates], width, { gap: 5, separator, align });
 }
 
 function createContent(entry: Entry, column: Column, width: number): Box {
   const { align } = column;
-  const title = createText(entry.title, column.title, width, { align });
   const linkStyle = entry.link?.url ? column.link : column.subtitle;
   const link = entry.link ? createLinkedText(entry.link, linkStyle, width, align) : EMPTY_BOX;
+  const lines = [...createEntryHead(entry, column, width), tagBox(link, { role: 'P' })];
   return stackBoxes([
-    tagBox(alignBox(title, width, align), { role: 'H3' }),
-    tagBox(createByline(entry, column, width), { role: 'P' }),
-    tagBox(alignBox(link, width, align), { role: 'P' }),
+    ...lines.map(line => alignBox(line, width, align)),
     padBox(createProse(entry.description, column.body, width, align), { top: 2 }),
     padBox(createBullets(entry.bullets, column, width), { top: 3 }),
   ]);
@@ -110,15 +126,17 @@ function addGutterDates(content: Box, entry: Entry, { dates, gutterWidth = 0 }: 
   ]);
 }
 
-export function createEntry(entry: Entry, column: Column, maxHeight: number): Box {
+export function createEntry(
+  entry: Entry,
+  column: Column,
+  { width, maxHeight }: AvailableSpace,
+): Box {
   const content = shrinkToHeight(
-    width => createContent(entry, column, width),
-    column.width,
+    contentWidth => createContent(entry, column, contentWidth),
+    width,
     maxHeight,
   );
   const box =
     column.dates.placement === 'gutter' ? addGutterDates(content, entry, column) : content;
-  return column.decorateEntry && !isEmptyBox(box)
-    ? decorateBox(box, column.decorateEntry(box))
-    : box;
+  return decorateBox(box, column.decorateEntry?.(box) ?? []);
 }

@@ -67,8 +67,8 @@ export function createContacts(cv: CvText, { contact, align }: IdentityStyle, wi
 export function createIdentity(cv: CvText, styles: IdentityStyle, width: number): Box {
   return stackBoxes([
     createName(cv.name, styles, width),
-    padBox(createHeadline(cv, styles, width), { top: 2 }),
-    padBox(createContacts(cv, styles, width), { top: 6 }),
+    padBox(createHeadline(cv, styles, width), { top: 3 }),
+    padBox(createContacts(cv, styles, width), { top: 5 }),
   ]);
 }
 
@@ -105,7 +105,7 @@ export function createCenteredHeader(
   width: number,
 ): HeaderParts {
   const identity = createIdentity(cv, { ...styles, align: 'center' }, width);
-  const identityTop = MARGIN + avatar.diameter + 6;
+  const identityTop = MARGIN + avatar.diameter + 7;
   return {
     nodes: [positionBox(identity, (PAGE_WIDTH - width) / 2, identityTop)],
     avatar: createAvatar(cv, avatar, (PAGE_WIDTH - avatar.diameter) / 2, MARGIN),

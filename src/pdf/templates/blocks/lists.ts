@@ -1,4 +1,5 @@
 import type { LabelledLink, ListItem } from '../../cvText';
+import { measureText } from '../../fonts/textRuns';
 import { arrangeRow, decorateBox, EMPTY_BOX, padBox, stackBoxes, tagBox } from '../../layout/box';
 import type { Box } from '../../layout/box';
 import { createFlow, createFlowRows } from '../../layout/flow';
@@ -16,11 +17,12 @@ export interface ListRows {
 
 type ListOfKind<Kind> = Extract<ListStyle, { kind: Kind }> & { style: TextStyle };
 
+const ROW_GAP = 2.5;
 const TAG_GAP = 4;
 const TAG_VERTICAL_PADDING = 2.5;
 const GRID_COLUMN_GAP = 14;
 const MARKER_INDENT = 10;
-const LINK_LABEL_WIDTH = 66;
+const LINK_LABEL_WIDTH = 58;
 const MIN_LINK_TABLE_WIDTH = 200;
 
 function tagListItem(box: Box): Box {
@@ -77,8 +79,21 @@ function createGridCell(
     : cell;
 }
 
+function getColumnCount(items: ListItem[], list: ListOfKind<'grid'>, width: number): number {
+  const denseCount = list.columnCount + 1;
+  const textWidth = width / denseCount - GRID_COLUMN_GAP - (list.markerColor ? MARKER_INDENT : 0);
+  const savesRow =
+    Math.ceil(items.length / denseCount) < Math.ceil(items.length / list.columnCount);
+  const isDense =
+    list.columnCount > 1 &&
+    savesRow &&
+    items.every(item => measureText(formatItem(item), list.style) <= textWidth);
+  return isDense ? denseCount : list.columnCount;
+}
+
 function createGridRows(items: ListItem[], list: ListOfKind<'grid'>, column: Column): ListRows {
-  const { columnCount, ruleColor } = list;
+  const { ruleColor } = list;
+  const columnCount = getColumnCount(items, list, column.width);
   const pitch = (column.width + GRID_COLUMN_GAP) / columnCount;
   const cellWidth = pitch - GRID_COLUMN_GAP;
   const rows = Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) => {
@@ -98,7 +113,7 @@ function createGridRows(items: ListItem[], list: ListOfKind<'grid'>, column: Col
       cells.map(({ x }) => createRule(x, x + cellWidth, row.height, paint)),
     );
   });
-  return { rows, gap: 2.5 };
+  return { rows, gap: ROW_GAP };
 }
 
 export function createListRows(items: ListItem[], list: ListStyle, column: Column): ListRows {
@@ -133,5 +148,5 @@ function createLinkRow(link: LabelledLink, column: Column): Box {
 
 export function createLinkRows(links: LabelledLink[], column: Column): ListRows {
   const rows = links.map(link => tagListItem(createLinkRow(link, column)));
-  return { rows, gap: column.width < MIN_LINK_TABLE_WIDTH ? 6 : 1.5 };
+  return { rows, gap: column.width < MIN_LINK_TABLE_WIDTH ? 6 : ROW_GAP };
 }

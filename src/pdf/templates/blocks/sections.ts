@@ -10,18 +10,20 @@ import {
   type Box,
 } from '../../layout/box';
 import type { Tag } from '../../layout/page';
-import type { Block } from '../../layout/pagination';
+import type { AvailableSpace, Block } from '../../layout/pagination';
 import { createText } from '../../layout/text';
-import type { Column, SectionId, Template } from '../template';
+import type { Column, SectionId } from '../template';
 import { createEntry, createProse } from './entry';
 import { createLinkRows, createListRows, type ListRows } from './lists';
 
-/** The share of the space between sections and entries that keeping to one page may take. */
-const SPARE_SPACE_RATIO = 0.4;
+/** The share of the space between sections and entries that pagination may give up. */
+const SPARE_SPACE_RATIO = 0.36;
 /** A page break leaves at least this many rows of a list on each side. */
-const MIN_ROW_COUNT = 2;
+const MIN_ROW_COUNT = 3;
+/** A longer summary would crowd out the first page in the large type of a lead. */
+const MAX_LEAD_LENGTH = 600;
 
-function createFlexibleBlock(spaceBefore: number, createBox: Block['createBox']): Block {
+export function createFlexibleBlock(spaceBefore: number, createBox: Block['createBox']): Block {
   return { spaceBefore, spareSpace: spaceBefore * SPARE_SPACE_RATIO, createBox };
 }
 
@@ -40,7 +42,7 @@ function createListBlocks({ rows, gap }: ListRows): Block[] {
     return {
       spaceBefore: gap,
       spareSpace: 0,
-      createBox: maxHeight =>
+      createBox: ({ maxHeight }) =>
         box.height > maxHeight ? scaleBox(box, maxHeight / box.height) : box,
     };
   });
@@ -49,10 +51,12 @@ function createListBlocks({ rows, gap }: ListRows): Block[] {
 function createItemBlocks(sectionId: SectionId, cv: CvText, column: Column): Block[] {
   switch (sectionId) {
     case 'summary': {
-      const createSummary = (width: number) =>
-        createProse(cv.summary, column.lead ?? column.body, width, column.align);
+      const style = column.lead && cv.summary.length <= MAX_LEAD_LENGTH ? column.lead : column.body;
+      const createSummary = (width: number) => createProse(cv.summary, style, width, column.align);
       return [
-        createFlexibleBlock(0, maxHeight => shrinkToHeight(createSummary, column.width, maxHeight)),
+        createFlexibleBlock(0, ({ width, maxHeight }) =>
+          shrinkToHeight(createSummary, width, maxHeight),
+        ),
       ];
     }
     case 'skills':
@@ -62,61 +66,48 @@ function createItemBlocks(sectionId: SectionId, cv: CvText, column: Column): Blo
       return createListBlocks(createLinkRows(cv.links, column));
     default:
       return cv[sectionId].map(entry =>
-        createFlexibleBlock(column.spacing.betweenEntries, maxHeight =>
-          createEntry(entry, column, maxHeight),
+        createFlexibleBlock(column.spacing.betweenEntries, space =>
+          createEntry(entry, column, space),
         ),
       );
   }
 }
 
-function createHeading(sectionId: SectionId, { language }: CvText, column: Column): Box {
+function createHeading(
+  sectionId: SectionId,
+  { language }: CvText,
+  column: Column,
+  width: number,
+): Box {
   const { style, isUpperCase, decorate } = column.heading;
   const label = CV_LABELS[language].sections[sectionId];
-  const text = createText(isUpperCase ? toUpperCase(label, language) : label, style, Infinity);
+  const text = createText(isUpperCase ? toUpperCase(label, language) : label, style, width);
   const box = tagBox(text, { role: 'H2' });
-  return decorate ? decorate(box, column.width) : box;
+  return decorate ? decorate(box, width) : box;
 }
 
 /** A heading is one block with its first item, so it is never left alone at the foot of a page. */
-function joinHeading(heading: Box, firstItem: Block, column: Column, maxHeight: number): Box {
+function joinHeading(heading: Box, firstItem: Block, column: Column, space: AvailableSpace): Box {
   if (column.heading.isInGutter) {
     return arrangeRow([
       { box: heading, x: -(column.gutterWidth ?? 0) },
-      { box: firstItem.createBox(maxHeight), x: 0 },
+      { box: firstItem.createBox(space), x: 0 },
     ]);
   }
   const gap = column.spacing.belowHeading;
-  return stackBoxes([heading, firstItem.createBox(maxHeight - heading.height - gap)], gap);
+  const maxHeight = space.maxHeight - heading.height - gap;
+  return stackBoxes([heading, firstItem.createBox({ ...space, maxHeight })], gap);
 }
 
-/** An empty section has no blocks. */
+/** The section `sectionId` of `cv` must not be empty. */
 export function createSectionBlocks(sectionId: SectionId, cv: CvText, column: Column): Block[] {
-  const [firstItem, ...otherItems] =
-    cv[sectionId].length > 0 ? createItemBlocks(sectionId, cv, column) : [];
-  if (!firstItem) {
-    return [];
-  }
-  const isLead = sectionId === 'summary' && column.lead !== undefined;
-  const firstBlock = createFlexibleBlock(column.spacing.aboveHeading, maxHeight =>
-    isLead
-      ? firstItem.createBox(maxHeight)
-      : joinHeading(createHeading(sectionId, cv, column), firstItem, column, maxHeight),
-  );
   const sectionTag: Tag = { role: 'Sect' };
-  return [firstBlock, ...otherItems].map(block => ({
-    ...block,
-    createBox: maxHeight => tagBox(block.createBox(maxHeight), sectionTag),
-  }));
-}
-
-/** Without experience, as on a student's CV, education leaves the sidebar to take its position. */
-export function assignSections({ main, sidebar }: Template, cv: CvText) {
-  const sidebarSections = sidebar?.sections ?? [];
-  if (cv.experience.length > 0 || !sidebarSections.includes('education')) {
-    return { main: main.sections, sidebar: sidebarSections };
-  }
-  return {
-    main: main.sections.map(sectionId => (sectionId === 'experience' ? 'education' : sectionId)),
-    sidebar: sidebarSections.filter(sectionId => sectionId !== 'education'),
-  };
+  const hasHeading = sectionId !== 'summary' || !column.lead;
+  const addHeading = (item: Block) =>
+    createFlexibleBlock(column.spacing.aboveHeading, space =>
+      joinHeading(createHeading(sectionId, cv, column, space.width), item, column, space),
+    );
+  return createItemBlocks(sectionId, cv, column)
+    .map((item, index) => (index === 0 && hasHeading ? addHeading(item) : item))
+    .map(block => ({ ...block, createBox: space => tagBox(block.createBox(space), sectionTag) }));
 }
