@@ -545,7 +545,7 @@ export type ImportOperation = {
     section: 'languages';
     values: {
         language: string;
-        level: LanguageLevel & (string | null);
+        level: LanguageLevel | null;
     };
     source: 'user_text';
     validationErrors?: Array<FieldError>;

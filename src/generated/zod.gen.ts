@@ -636,7 +636,7 @@ export const zImportOperation = z.union([
         section: z.enum(['languages']),
         values: z.object({
             language: z.string(),
-            level: zLanguageLevel.and(z.string()).nullable()
+            level: zLanguageLevel.nullable()
         }),
         source: z.enum(['user_text']),
         validationErrors: z.array(zFieldError).optional()

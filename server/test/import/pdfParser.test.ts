@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+import { createPdfParser } from '../../src/import/pdfParser.js';
+import { createTextPdf, CV_LINES } from './support/pdfBuilder.js';
+
+describe('the parser process', () => {
+  it('returns the text with its lines', async () => {
+    expect(await createPdfParser().parsePdf(await createTextPdf())).toBe(CV_LINES.join('\n'));
+  });
+
+  it('accepts bytes before the PDF header', async () => {
+    const file = Buffer.concat([Buffer.from('\r\n\r\n'), await createTextPdf()]);
+
+    expect(await createPdfParser().parsePdf(file)).toBe(CV_LINES.join('\n'));
+  });
+
+  it('refuses a file that takes longer than timeoutMs', async () => {
+    const parsing = createPdfParser({ timeoutMs: 1 }).parsePdf(await createTextPdf());
+
+    await expect(parsing).rejects.toMatchObject({ code: 'pdf_too_complex' });
+  });
+
+  it('refuses a file at once when the queue is full', async () => {
+    const parser = createPdfParser({ maxProcessCount: 1, maxQueueLength: 1 });
+    const file = await createTextPdf();
+
+    const results = await Promise.allSettled([1, 2, 3].map(() => parser.parsePdf(file)));
+
+    expect(results.map(result => result.reason?.code)).toEqual([
+      undefined,
+      undefined,
+      'import_busy',
+    ]);
+  });
+
+  it('stops when the signal aborts', async () => {
+    const parsing = createPdfParser().parsePdf(await createTextPdf(), AbortSignal.timeout(20));
+
+    await expect(parsing).rejects.toMatchObject({ code: 'import_busy' });
+  });
+});
