@@ -1,0 +1,120 @@
+import type { ListSection } from '../cvs/itemSchemas.js';
+import { isGroundedField, isValueGrounded, type GroundedField } from '../grounding/fieldRules.js';
+import { findUnsupportedTerms } from '../grounding/prose.js';
+import { createSourceIndex, type SourceIndex } from '../grounding/sourceIndex.js';
+import { toModelItem, type ItemFields } from '../operations/modelItems.js';
+import type { TextField } from '../operations/operationSchema.js';
+import {
+  isCurrentJobStated,
+  isDateOfAnotherItem,
+  isLevelOfLanguage,
+  isRoleExtensionStated,
+  isRoleOfSuperior,
+} from './attribution.js';
+import { getItemTexts, type Evidence } from './evidence.js';
+import type { Violation } from './violation.js';
+
+interface ItemChange {
+  section: ListSection;
+  /** In the model's form, and empty for an added item. */
+  before: ItemFields;
+  after: ItemFields;
+  /** The index of `before`. */
+  ownItem: SourceIndex;
+}
+
+function isGroundedInAny(field: GroundedField, value: string, sources: SourceIndex[]): boolean {
+  return sources.some(source => isValueGrounded(field, value, source));
+}
+
+function isFactGrounded(
+  field: GroundedField,
+  value: string,
+  change: ItemChange,
+  evidence: Evidence,
+): boolean {
+  const { section, before, after, ownItem } = change;
+  const { facts, factsAndDenials, cv, mentionedItems } = evidence;
+  if (field === 'level') {
+    return isLevelOfLanguage(value, String(after.language), evidence);
+  }
+  if (field === 'startDate' || field === 'endDate') {
+    return (
+      isGroundedInAny(field, value, [factsAndDenials, ownItem, mentionedItems]) &&
+      !isDateOfAnotherItem(value, String(after.organization ?? after.school), evidence)
+    );
+  }
+  if (field === 'role') {
+    const isStated =
+      isGroundedInAny(field, value, [facts, ownItem, mentionedItems]) ||
+      (typeof before.role === 'string' && isRoleExtensionStated(value, before.role, evidence));
+    return isStated && !isRoleOfSuperior(value, evidence);
+  }
+  if (section === 'skills' || section === 'languages') {
+    return isGroundedInAny(field, value, [facts, cv]) && !evidence.isDenied(value);
+  }
+  const isAnywhereInCv = section === 'projects' || section === 'links';
+  return isGroundedInAny(field, value, [facts, ownItem, isAnywhereInCv ? cv : mentionedItems]);
+}
+
+function findUngroundedTerms(
+  field: GroundedField,
+  change: ItemChange,
+  evidence: Evidence,
+): string[] {
+  const previousTexts = [change.before[field]].flat();
+  const changedTexts = [change.after[field]]
+    .flat()
+    .filter(text => typeof text === 'string')
+    .filter(text => !previousTexts.includes(text));
+  return field === 'bullets' || field === 'description'
+    ? changedTexts.flatMap(text => findUnsupportedTerms(text, [evidence.facts, change.ownItem]))
+    : changedTexts.filter(text => !isFactGrounded(field, text, change, evidence));
+}
+
+function isCurrentFlagGrounded({ before, after }: ItemChange, evidence: Evidence): boolean {
+  if (!after.isCurrent || before.isCurrent) {
+    return true;
+  }
+  const isReopened = before.isCurrent === false;
+  return isReopened
+    ? evidence.facts.hasOpenEndDate
+    : isCurrentJobStated(String(after.startDate), evidence);
+}
+
+/** Checks the fields that differ between `beforeValues` and `afterValues`, both in a CV's form. */
+export function checkItemGrounding(
+  section: ListSection,
+  beforeValues: ItemFields,
+  afterValues: ItemFields,
+  evidence: Evidence,
+): Violation[] {
+  const change = {
+    section,
+    before: toModelItem(beforeValues),
+    after: toModelItem(afterValues),
+    ownItem: createSourceIndex(getItemTexts(beforeValues), evidence.now),
+  };
+  const findings = [
+    ...Object.keys(change.after)
+      .filter(isGroundedField)
+      .map(field => ({ field, terms: findUngroundedTerms(field, change, evidence) })),
+    { field: 'isCurrent', terms: isCurrentFlagGrounded(change, evidence) ? [] : ['true'] },
+  ];
+  return findings
+    .filter(({ terms }) => terms.length > 0)
+    .map(finding => ({ kind: 'ungrounded', section, ...finding }));
+}
+
+export function checkTextFieldGrounding(
+  field: TextField,
+  value: string,
+  evidence: Evidence,
+): Violation[] {
+  const sources = [evidence.facts, evidence.cv];
+  const terms =
+    field === 'summary' || field === 'headline'
+      ? findUnsupportedTerms(value, sources)
+      : [value].filter(text => !isGroundedInAny(field, text, sources));
+  return terms.length > 0 ? [{ kind: 'ungrounded', field, terms }] : [];
+}

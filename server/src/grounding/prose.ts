@@ -1,0 +1,94 @@
+import { CLAIM_RULES, NAME_CONTEXT_PATTERNS } from './claims.js';
+import { findEmails, findPhones, findUrls, hasPhone, removeEmailsAndPhones } from './contacts.js';
+import { hasWord } from './names.js';
+import { findQuantities, isSameQuantity } from './quantities.js';
+import type { SourceIndex } from './sourceIndex.js';
+import { getEnglishRoot, getStems } from './stems.js';
+import { foldText } from './text.js';
+import { isConnector, tokenizeText, type Token } from './tokens.js';
+import { hasCommonEnding, isCommonWord, isSkillWord } from './vocabulary.js';
+
+const SENTENCE_START_PATTERN = /(?:^|[.!?:;|•\n])[\s"“(-]*$/;
+const SENTENCE_START_CONTEXT_LENGTH = 8;
+
+/** A figure with a unit letter (5k, 3x, 2nd), which the quantity rule checks. */
+const FIGURE_PATTERN = /^\d+(?:k|m|mn|b|bn|x|st|nd|rd|th)?$/;
+
+/** A stem this short may be another word: "Java" must not pass on "jav". */
+const MIN_SHARED_STEM_LENGTH = 4;
+
+function isWordSupported(token: Token, source: SourceIndex): boolean {
+  return (
+    hasWord(source, token) ||
+    source.englishRoots.has(getEnglishRoot(token.key)) ||
+    getStems(token.key).some(
+      stem => stem.length >= MIN_SHARED_STEM_LENGTH && source.positionsByWord.has(stem),
+    )
+  );
+}
+
+/** True for a token that is spelled like a name or a technology, not like an ordinary word. */
+function isNameLike({ text, key, offset }: Token, prose: string): boolean {
+  if (FIGURE_PATTERN.test(key) || key === 'i') {
+    return false;
+  }
+  if (isSkillWord(key) || /[\d+#]|.\p{Lu}/u.test(text)) {
+    return true;
+  }
+  if (!/^\p{Lu}/u.test(text) || isCommonWord(key)) {
+    return false;
+  }
+  const textBefore = prose.slice(Math.max(0, offset - SENTENCE_START_CONTEXT_LENGTH), offset);
+  const isSentenceStart = SENTENCE_START_PATTERN.test(textBefore);
+  return !isSentenceStart || /['’]/.test(text) || !hasCommonEnding(key);
+}
+
+function findIntroducedNames(foldedProse: string): Token[] {
+  return NAME_CONTEXT_PATTERNS.flatMap(pattern => [...foldedProse.matchAll(pattern)])
+    .flatMap(([, names = '']) => tokenizeText(names))
+    .filter(
+      token => !isConnector(token) && !isCommonWord(token.key) && !hasCommonEnding(token.key),
+    );
+}
+
+function findUnsupportedClaims(foldedProse: string, sources: SourceIndex[]): string[] {
+  return CLAIM_RULES.flatMap(({ claim, evidence }) => {
+    const term = claim.exec(foldedProse)?.[0];
+    return term === undefined || sources.some(source => evidence.test(source.foldedText))
+      ? []
+      : term;
+  });
+}
+
+/**
+ * Returns the terms of `prose` that state a fact which none of `sources` has: contacts, figures,
+ * names, skills and claims of rank or scale. Other wording is free, so a rewrite passes.
+ */
+export function findUnsupportedTerms(prose: string, sources: SourceIndex[]): string[] {
+  function omitSupported<Term>(
+    terms: Term[],
+    isSupported: (term: Term, source: SourceIndex) => boolean,
+  ): Term[] {
+    return terms.filter(term => !sources.some(source => isSupported(term, source)));
+  }
+
+  const text = removeEmailsAndPhones(prose);
+  const foldedText = foldText(text);
+  const words = [
+    ...tokenizeText(text).filter(token => isNameLike(token, text)),
+    ...findIntroducedNames(foldedText),
+  ];
+  // "Node.js" has the form of an address, and the word rule checks it.
+  const urls = findUrls(prose).filter(url => !url.endsWith('.js'));
+  const terms = [
+    ...omitSupported(findEmails(prose), (email, source) => source.emails.has(email)),
+    ...omitSupported(findPhones(prose), (phone, source) => hasPhone(source.foldedText, phone)),
+    ...omitSupported(urls, (url, source) => source.urls.has(url)),
+    ...omitSupported(findQuantities(text), (quantity, source) =>
+      source.quantities.some(other => isSameQuantity(quantity, other)),
+    ).map(quantity => quantity.amount),
+    ...omitSupported(words, isWordSupported).map(token => token.text),
+    ...findUnsupportedClaims(foldedText, sources),
+  ];
+  return [...new Set(terms)];
+}
