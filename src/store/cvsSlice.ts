@@ -7,6 +7,8 @@ interface CvsState {
   isListComplete: boolean;
   /** The last list had a change to the open draft's CV, which waits until the draft closes. */
   hasDeferredChange: boolean;
+  /** CVs that a list changed or removed here, but not yet in storage. */
+  unstoredIds: string[];
 }
 
 export interface ListChanges {
@@ -15,7 +17,12 @@ export interface ListChanges {
   hasDeferredChange: boolean;
 }
 
-const initialState: CvsState = { records: {}, isListComplete: false, hasDeferredChange: false };
+const initialState: CvsState = {
+  records: {},
+  isListComplete: false,
+  hasDeferredChange: false,
+  unstoredIds: [],
+};
 
 function putRecords(state: CvsState, records: CvRecord[]) {
   for (const record of records) {
@@ -39,6 +46,10 @@ const cvsSlice = createSlice({
       payload.removedIds.forEach(cvId => delete state.records[cvId]);
       state.isListComplete = true;
       state.hasDeferredChange = payload.hasDeferredChange;
+      state.unstoredIds.push(...payload.changedRecords.map(({ id }) => id), ...payload.removedIds);
+    },
+    listStored(state) {
+      state.unstoredIds = [];
     },
   },
   extraReducers: builder =>
@@ -49,4 +60,4 @@ const cvsSlice = createSlice({
 });
 
 export const cvsReducer = cvsSlice.reducer;
-export const { recordWritten, recordRemoved, listReceived } = cvsSlice.actions;
+export const { recordWritten, recordRemoved, listReceived, listStored } = cvsSlice.actions;

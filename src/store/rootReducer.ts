@@ -1,6 +1,8 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { selectAppearance, selectLanguage } from './accountSelectors';
 import { accountReducer, createAccountState } from './accountSlice';
+import { assistantReducer } from './assistantSlice';
+import { conflictSheetReducer } from './conflictSheetSlice';
 import { cvsReducer } from './cvsSlice';
 import { draftReducer } from './draftSlice';
 import { networkReducer } from './networkSlice';
@@ -11,6 +13,8 @@ import { userCleared } from './userActions';
 
 const combinedReducer = combineReducers({
   account: accountReducer,
+  assistant: assistantReducer,
+  conflictSheet: conflictSheetReducer,
   cvs: cvsReducer,
   draft: draftReducer,
   network: networkReducer,

@@ -35,3 +35,11 @@ export function getChangedSections(left: CvContent, right: CvContent): ChangedSe
 export function isSameCv(left: CvContent, right: CvContent): boolean {
   return isDeepEqual(left, right);
 }
+
+/** `fieldPaths` are as in the server's field errors, for example `experience.0.role`. */
+export function getSectionsOfFields(fieldPaths: string[]): ChangedSection[] {
+  const fieldNames = fieldPaths.map(path => path.split('.')[0]);
+  return SECTION_FIELDS.filter(([, fields]) =>
+    fields.some(field => fieldNames.includes(field)),
+  ).map(([section]) => section);
+}

@@ -1,7 +1,7 @@
 import { fetchCvs, type ListedCv } from '../../api/cvApi';
 import { zStoredCv } from '../../generated';
 import { hasQueuedMutation } from '../../storage/cvRecord';
-import { listReceived, type ListChanges } from '../cvsSlice';
+import { listReceived, listStored, type ListChanges } from '../cvsSlice';
 import { withUserStorage } from '../storageThunks';
 import type { AppThunk, RootState } from '../types';
 import { adoptRevision, toServerRevision } from './recordTransitions';
@@ -38,19 +38,15 @@ export function pullCvs(): AppThunk<Promise<void>> {
     const list = await fetchCvs(api);
     await dispatch(
       withUserStorage(async storage => {
-        const wasListComplete = getState().cvs.isListComplete;
-        const changes = getListChanges(getState(), list);
-        // Store first here: no draft can open in between, and the server has these CVs anyway.
-        dispatch(listReceived(changes));
-        for (const record of changes.changedRecords) {
-          await storage.writeRecord(record);
+        // Store first here: no draft can open in between, and a full disk still shows the list.
+        dispatch(listReceived(getListChanges(getState(), list)));
+        const { records, unstoredIds } = getState().cvs;
+        for (const cvId of unstoredIds) {
+          const record = records[cvId];
+          await (record ? storage.writeRecord(record) : storage.removeRecord(cvId));
         }
-        for (const cvId of changes.removedIds) {
-          await storage.removeRecord(cvId);
-        }
-        if (!wasListComplete) {
-          await storage.markListComplete();
-        }
+        await storage.markListComplete();
+        dispatch(listStored());
       }),
     );
   };

@@ -1,6 +1,7 @@
 import { isServerUnavailable } from '../../api/apiError';
 import type { CvRecord } from '../../storage/cvRecord';
 import { selectHasPendingSettings, syncAccount } from '../accountThunks';
+import { syncStorePurchase } from '../billingThunks';
 import { selectRecords } from '../cvSelectors';
 import { selectIsOnline } from '../networkSlice';
 import { removeUnusedPhotos } from '../photoThunks';
@@ -40,8 +41,10 @@ function runSteps({ shouldRefresh }: SyncOptions): AppThunk<Promise<boolean>> {
 
     if (shouldRefresh) {
       await runStep(removeFormerUsers());
-    }
-    if (shouldRefresh || selectHasPendingSettings(getState())) {
+      await runStep(syncAccount());
+      // Not awaited: a slow app store must not hold up the CVs.
+      void dispatch(syncStorePurchase());
+    } else if (selectHasPendingSettings(getState())) {
       await runStep(syncAccount());
     }
     for (const { id } of selectPushOrder(getState())) {
