@@ -67,3 +67,13 @@ export function getCvCardName(title: string): RegExp {
 export async function openCv(title: string) {
   await pressButton(getCvCardName(title));
 }
+
+export function getCvCard(title: string) {
+  return screen.getByRole('button', { name: getCvCardName(title) });
+}
+
+/** Runs a card's action as a screen reader does. */
+export async function runCardAction(title: string, actionName: 'duplicate' | 'delete') {
+  fireEvent(getCvCard(title), 'accessibilityAction', { nativeEvent: { actionName } });
+  await flushPendingWork();
+}

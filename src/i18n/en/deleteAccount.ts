@@ -1,7 +1,7 @@
 export const deleteAccount = {
   title: 'Delete account',
   heading: "This can't be undone",
-  introduction: 'We will erase these from our servers and from this phone.',
+  introduction: 'We'll erase these from our servers and this phone.',
   cvs_one: '{{count}} CV',
   cvs_other: '{{count}} CVs',
   unsynced_one: '{{count}} with changes not yet synced',
@@ -10,7 +10,8 @@ export const deleteAccount = {
   photos_other: '{{count}} photos',
   allCvs: 'All your CVs',
   allPhotos: 'All your photos',
-  accountData: 'Your sign-in, settings and usage history',
+  account: 'Your account',
+  accountData: 'Sign-in, settings and usage history',
   keptRecord: 'We keep one record as proof: a random ID and the date of deletion.',
   subscription:
     'Deleting your account does not cancel Pro. The store keeps billing until you cancel there.',

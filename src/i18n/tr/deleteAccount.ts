@@ -12,7 +12,8 @@ export const deleteAccount: typeof english = {
   photos_other: '{{count}} fotoğraf',
   allCvs: "Tüm CV'leriniz",
   allPhotos: 'Tüm fotoğraflarınız',
-  accountData: 'Giriş bilgileriniz, ayarlarınız ve kullanım geçmişiniz',
+  account: 'Hesabınız',
+  accountData: 'Giriş, ayarlar ve kullanım geçmişi',
   keptRecord: 'Kanıt olarak tek bir kayıt tutarız: rastgele bir numara ve silme tarihi.',
   subscription:
     'Hesabınızı silmek Pro aboneliğinizi iptal etmez. Siz mağazadan iptal edene kadar ücret alınır.',

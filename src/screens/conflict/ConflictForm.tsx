@@ -27,6 +27,7 @@ export function ConflictForm({ conflict, onPostpone }: ConflictFormProps) {
     state => state.draft?.cvId === cvId && selectHasUnsavedChanges(state),
   );
   const [status, setStatus] = useState<'undecided' | 'decided' | 'storageFailed'>('undecided');
+  const partLabels = changedSections.map(getPartLabel);
   const isDeletedHere = kind === 'editedBeforeDeletion';
   // The choice that keeps the CV is the primary button, whichever side it is on.
   const choices: ConflictChoice[] = isDeletedHere ? ['theirs', 'mine'] : ['mine', 'theirs'];
@@ -55,13 +56,18 @@ export function ConflictForm({ conflict, onPostpone }: ConflictFormProps) {
           changedAt={theirs?.editedAt}
         />
       </View>
-      {changedSections.length > 0 && (
-        <View style={[styles.differences, styles.inset]}>
+      {partLabels.length > 0 && (
+        <View
+          accessible
+          role="group"
+          aria-label={`${t('conflict.differences')}: ${partLabels.join(', ')}`}
+          style={[styles.differences, styles.inset]}
+        >
           <AppText variant="secondaryStrong" color="mutedText">
             {t('conflict.differences')}
           </AppText>
-          {changedSections.map(part => (
-            <Badge key={part} tone="warning" label={getPartLabel(part)} />
+          {partLabels.map(label => (
+            <Badge key={label} tone="warning" label={label} />
           ))}
         </View>
       )}

@@ -28,9 +28,11 @@ export interface CvCardProps {
   nowMs: number;
   actions: CvActions;
   onOpenMenu: (record: CvRecord) => void;
+  /** A touch on a swiped card only moves or closes it. */
+  isSwiped: boolean;
 }
 
-export function CvCard({ record, nowMs, actions, onOpenMenu }: CvCardProps) {
+export function CvCard({ record, nowMs, actions, onOpenMenu, isSwiped }: CvCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { id, cv, editedAt } = record;
@@ -42,6 +44,7 @@ export function CvCard({ record, nowMs, actions, onOpenMenu }: CvCardProps) {
   });
   const syncLabel =
     syncStatus === 'pending' && t(isSending ? 'cvList.syncing' : 'cvList.waitingToSync');
+  const openMenu = isSwiped ? undefined : () => onOpenMenu(record);
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -56,8 +59,8 @@ export function CvCard({ record, nowMs, actions, onOpenMenu }: CvCardProps) {
               ? actions.confirmDeletion(record)
               : actions.copyCv(record)
           }
-          onPress={() => actions.editCv(record)}
-          onLongPress={() => onOpenMenu(record)}
+          onPress={isSwiped ? undefined : () => actions.editCv(record)}
+          onLongPress={openMenu}
           style={styles.summary}
         >
           <CvMiniature cv={cv} width={PAGE_WIDTH} />
@@ -81,7 +84,7 @@ export function CvCard({ record, nowMs, actions, onOpenMenu }: CvCardProps) {
         </Touchable>
         <Touchable
           aria-label={t('cvList.actions.more', { title: cv.title })}
-          onPress={() => onOpenMenu(record)}
+          onPress={openMenu}
           style={styles.menuButton}
         >
           <Icon name="ellipsis-vertical" size="medium" color="mutedText" />

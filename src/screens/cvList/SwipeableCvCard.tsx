@@ -12,7 +12,7 @@ import { CvCard, type CvCardProps } from './CvCard';
 const ACTION_WIDTH = 76;
 const OVERSHOOT_FRICTION = 8;
 
-interface SwipeableCvCardProps extends CvCardProps {
+interface SwipeableCvCardProps extends Omit<CvCardProps, 'isSwiped'> {
   /** Shared by the list's cards, so that only one is open and a scroll can close it. */
   openSwipeableRef: RefObject<SwipeableMethods | null>;
 }
@@ -77,7 +77,7 @@ export const SwipeableCvCard = memo(function SwipeableCvCard({
       onSwipeableWillOpen={() => haptics.playEffect('impact')}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      <CvCard {...cardProps} />
+      <CvCard {...cardProps} isSwiped={isSwiped} />
     </Swipeable>
   );
 });

@@ -15,7 +15,7 @@ import { selectIsPro } from '../../store/accountSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
 import { refreshCvs } from '../../store/syncThunks';
-import { SIZE, SPACING } from '../../theme';
+import { SIZE, SPACING, useColors } from '../../theme';
 import { useDataDownload } from '../settings/useDataDownload';
 import { useManageSubscription } from '../settings/useManageSubscription';
 import { matchesDeletionWord } from './deletionWord';
@@ -27,6 +27,7 @@ const KEYBOARD_CLEARANCE = SIZE.button + 2 * SPACING.xl;
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
+  const colors = useColors();
   const dispatch = useAppDispatch();
   const nowMs = useNow();
   const isPro = useAppSelector(state => selectIsPro(state, nowMs));
@@ -105,6 +106,7 @@ export function DeleteAccountScreen() {
             autoCorrect={false}
             spellCheck={false}
             returnKeyType="done"
+            style={{ backgroundColor: colors.surface }}
           />
           <Button
             variant="danger"

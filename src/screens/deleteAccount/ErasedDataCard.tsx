@@ -13,26 +13,31 @@ export function ErasedDataCard() {
   return (
     <DividedCard>
       <Row
-        leading={<Icon name="documents-outline" color="mutedText" />}
-        title={
-          areCountsKnown ? t('deleteAccount.cvs', { count: cvCount }) : t('deleteAccount.allCvs')
-        }
-        subtitle={
-          unsyncedCount > 0 ? t('deleteAccount.unsynced', { count: unsyncedCount }) : undefined
-        }
-      />
-      <Row
-        leading={<Icon name="person-circle-outline" color="mutedText" />}
-        title={
-          areCountsKnown
-            ? t('deleteAccount.photos', { count: photoCount })
-            : t('deleteAccount.allPhotos')
-        }
-      />
-      <Row
         leading={<Icon name="key-outline" color="mutedText" />}
-        title={t('deleteAccount.accountData')}
+        title={t('deleteAccount.account')}
+        subtitle={t('deleteAccount.accountData')}
       />
+      {(!areCountsKnown || cvCount > 0) && (
+        <Row
+          leading={<Icon name="documents-outline" color="mutedText" />}
+          title={
+            areCountsKnown ? t('deleteAccount.cvs', { count: cvCount }) : t('deleteAccount.allCvs')
+          }
+          subtitle={
+            unsyncedCount > 0 ? t('deleteAccount.unsynced', { count: unsyncedCount }) : undefined
+          }
+        />
+      )}
+      {(!areCountsKnown || photoCount > 0) && (
+        <Row
+          leading={<Icon name="person-circle-outline" color="mutedText" />}
+          title={
+            areCountsKnown
+              ? t('deleteAccount.photos', { count: photoCount })
+              : t('deleteAccount.allPhotos')
+          }
+        />
+      )}
     </DividedCard>
   );
 }
