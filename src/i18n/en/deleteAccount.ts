@@ -1,7 +1,7 @@
 export const deleteAccount = {
   title: 'Delete account',
   heading: "This can't be undone",
-  introduction: 'We'll erase these from our servers and this phone.',
+  introduction: "We'll erase these from our servers and this phone.",
   cvs_one: '{{count}} CV',
   cvs_other: '{{count}} CVs',
   unsynced_one: '{{count}} with changes not yet synced',
