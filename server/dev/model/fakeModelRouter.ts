@@ -2,6 +2,7 @@ import express, { type Router } from 'express';
 import { z } from 'zod';
 import { createAssistantReply } from './assistantReply.js';
 import { sendFakeReply, type FakeReply } from './fakeCompletion.js';
+import { createImportReply } from './importReply.js';
 
 const completionRequestSchema = z.looseObject({
   messages: z.array(z.object({ role: z.string(), content: z.string() })),
@@ -10,9 +11,11 @@ const completionRequestSchema = z.looseObject({
 
 type CompletionRequest = z.infer<typeof completionRequestSchema>;
 
-function createCannedReply({ messages }: CompletionRequest): FakeReply {
+function createCannedReply({ messages, response_format: format }: CompletionRequest): FakeReply {
   const userContent = messages.find(message => message.role === 'user')?.content ?? '';
-  return createAssistantReply(userContent);
+  return format.json_schema.name === 'cv_import'
+    ? { json: createImportReply(userContent) }
+    : createAssistantReply(userContent);
 }
 
 /** An OpenAI-compatible `POST /chat/completions`. Tests pass their own `createReply`. */

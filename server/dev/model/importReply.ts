@@ -10,8 +10,8 @@ const WEB_ADDRESS = /https?:\/\/[^\s<>]+|(?:www\.)?(?:linkedin|github)\.com\/[\w
 const MIN_PHONE_DIGIT_COUNT = 10;
 
 /** The canned extraction for the sample PDF; for any other, what a few patterns find in it. */
-export function createImportReply(messages: { role: string; content: string }[]): ExtractedCv {
-  const { pdfText } = JSON.parse(messages.at(-1)?.content ?? '') as { pdfText: string };
+export function createImportReply(userContent: string): ExtractedCv {
+  const { pdfText } = JSON.parse(userContent) as { pdfText: string };
   if (pdfText.includes(SAMPLE_EXTRACTION.email)) {
     return SAMPLE_EXTRACTION;
   }

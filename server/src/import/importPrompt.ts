@@ -21,7 +21,7 @@ Rules
 5. If the CV gives the same content in two languages, copy the version in "preferredLanguage".
 
 Fields
-- fullName, headline, email, phone and location are the CV owner's, never a referee's. Of several, take the first. Write a name printed in capitals with normal capitalization.
+- fullName, headline, email, phone and location are the CV owner's, never a referee's. Of several, take the first. Initials that stand in for a photo are not part of the name. Write a name printed in capitals with normal capitalization.
 - summary is the profile, objective or "about me" paragraph.
 - startDate and endDate are "yyyy-mm", or "yyyy" when no month is printed. "Sept. 2019" is "2019-09", "03/2021" is "2021-03", "Oca 2020" is "2020-01", and "2019–21" is "2019" to "2021". A placeholder such as "20XX" is null. A single date on a degree is its endDate.
 - experience: one item for each role, repeating the organization when several roles share it. isCurrent is true, with endDate null, only when the range ends in a word such as "Present", "Current", "Ongoing", "Halen" or "Devam ediyor". bullets are the bullets or paragraphs under the role, without their markers.

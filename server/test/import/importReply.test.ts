@@ -9,11 +9,16 @@ import { createExtraction } from './support/extraction.js';
 
 const SAMPLE_PDF_URL = new URL('../../../dev/samplePdf/sample-cv.pdf', import.meta.url);
 
+function getReply(pdfText) {
+  const [, userMessage] = createImportMessages(pdfText, 'en');
+  return createImportReply(userMessage.content);
+}
+
 describe('the fake model', () => {
   it('answers the sample PDF with an extraction that passes grounding whole', async () => {
     const { text } = await extractText(new Uint8Array(await readFile(SAMPLE_PDF_URL)));
 
-    const reply = createImportReply(createImportMessages(text, 'en'));
+    const reply = getReply(text);
 
     expect(groundExtraction(reply, text, new Date())).toEqual({
       cv: SAMPLE_EXTRACTION,
@@ -28,7 +33,7 @@ describe('the fake model', () => {
       'Analist, Mavi Kargo\t2019 - 2021',
     ].join('\n');
 
-    expect(createImportReply(createImportMessages(text, 'tr'))).toEqual(
+    expect(getReply(text)).toEqual(
       createExtraction({
         fullName: 'Çağrı Işıkgöz',
         email: 'cagri@example.com',

@@ -83,6 +83,31 @@ describe('columns', () => {
 
     expect(lines[0]).toBe('University of Leeds\t2003 – 2004');
   });
+
+  it('keeps a table of skills below the columns whole', async () => {
+    const table = [
+      createHeading(40, 250, 'Expertise'),
+      createText(40, 270, 'Excel'),
+      createText(300, 270, 'SQL'),
+    ];
+
+    const lines = await extractLines([...sidebar, ...mainColumn, ...table]);
+
+    expect(lines.slice(-2)).toEqual(['Expertise', 'Excel\tSQL']);
+  });
+
+  it('recognizes columns whose blocks happen to align, by their headings', async () => {
+    const alignedMain = [
+      createHeading(220, 100, 'Experience', 16),
+      ...mainColumn.slice(1),
+      createText(220, 240, 'Rebuilt the checkout flow'),
+    ];
+    const alignedSidebar = sidebar.slice(0, 3);
+
+    const lines = await extractLines([...alignedSidebar, ...alignedMain]);
+
+    expect(lines).toEqual(getTexts([...alignedSidebar, ...alignedMain]));
+  });
 });
 
 describe('a LinkedIn profile', () => {
@@ -126,6 +151,18 @@ describe('tables', () => {
 
   it('keeps dates with their jobs when the file draws all the dates last', async () => {
     expect(await extractLines([...titles, ...dates])).toEqual(expectedRows);
+  });
+
+  it('puts a vertically centred date before its job', async () => {
+    const rows = titles.flatMap((title, index) => [
+      createText(50, 114 + index * 50, `03/${2020 - index}`),
+      title,
+      createText(200, 114 + index * 50, ['Northgate Retail', 'Led the team']),
+    ]);
+
+    expect(await extractLines(rows)).toEqual(
+      expectedRows.flatMap(row => [row, 'Northgate Retail', 'Led the team']),
+    );
   });
 
   it('keeps the labels of a Europass form with their values', async () => {

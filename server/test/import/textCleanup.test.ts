@@ -79,6 +79,15 @@ describe('letter spacing', () => {
     expect(await extractAddedText([heading])).toBe('WORK EXPERIENCE');
   });
 
+  it('removes tracking when each letter is drawn alone', async () => {
+    const fonts = [StandardFonts.Courier, StandardFonts.CourierBold];
+    const letters = [...'SKILLS'].map((letter, index) =>
+      createText(50 + index * 9, 300, letter, { font: fonts[index % 2] }),
+    );
+
+    expect(await extractAddedText(letters)).toBe('SKILLS');
+  });
+
   it.each([
     ['E D U C AT I O N', 'EDUCATION'],
     ['A Y Ş E  K A Y A', 'AYŞE KAYA'],

@@ -5,6 +5,7 @@ import type { PageLink, TextBlock, TextRun } from './types.js';
 
 /** Baseline distance in font sizes. */
 const MAX_LINE_PITCH = 1.7;
+const YEAR = /\b(19|20)\d\d\b/;
 
 /** Groups `lines`, given in drawing order, into blocks, and gives each link to the nearest block. */
 export function createBlocks(lines: TextRun[], links: PageLink[]): TextBlock[] {
@@ -19,8 +20,9 @@ export function createBlocks(lines: TextRun[], links: PageLink[]): TextBlock[] {
       block.left = Math.min(block.left, line.left);
       block.right = Math.max(block.right, line.right);
       block.bottom = line.baseline;
+      block.hasYear ||= YEAR.test(line.text);
     } else {
-      blocks.push(createBlock(line, index));
+      blocks.push(createBlock(line, blocks.length));
     }
   });
   for (const link of links) {
@@ -41,6 +43,7 @@ function createBlock(line: TextRun, drawingIndex: number): TextBlock {
     bottom: baseline,
     firstLine: line,
     isHeading: isSectionHeading(line.text),
+    hasYear: YEAR.test(line.text),
     drawingIndex,
   };
 }

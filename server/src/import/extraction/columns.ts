@@ -1,19 +1,17 @@
+import { findBands, isDrawnByColumn } from './bands.js';
 import { hasSameStyle, isSameRow } from './lines.js';
 import type { TextBlock } from './types.js';
 
 interface Columns {
+  gutterX: number;
   left: TextBlock[];
   right: TextBlock[];
 }
 
 const MIN_COLUMN_LINE_COUNT = 4;
-/** A table is drawn row by row, so its drawing order changes sides more often than this. */
-const MAX_SIDE_CHANGE_COUNT = 3;
-/** How many blocks of a full-width section can precede its first line that crosses the gutter. */
-const MAX_LEADING_BLOCK_COUNT = 5;
-/** In points. */
-const MAX_HEADER_HEIGHT = 120;
-const YEAR = /\b(19|20)\d\d\b/;
+// From these shares of its blocks, the side with less text annotates the other.
+const MIN_ALIGNED_SHARE = 0.75;
+const MIN_DATED_SHARE = 0.5;
 
 /**
  * Finds the largest pair of independent columns in `blocks`, which are sorted from the top.
@@ -24,11 +22,12 @@ export function findColumns(blocks: TextBlock[]): Columns | undefined {
   return [...gutterPositions]
     .flatMap(gutterX =>
       findBands(blocks, gutterX).map(band => ({
+        gutterX,
         left: band.filter(block => block.left < gutterX),
         right: band.filter(block => block.left >= gutterX),
       })),
     )
-    .filter(columns => hasHeadingsOnBothSides(columns) || hasIndependentSides(columns))
+    .filter(hasIndependentSides)
     .sort((first, second) => getScore(second) - getScore(first))[0];
 }
 
@@ -37,83 +36,35 @@ function getScore({ left, right }: Columns): number {
   return countCharacters(left) * countCharacters(right);
 }
 
-/** Returns each vertical stretch of blocks in which none crosses `gutterX`. */
-function findBands(blocks: TextBlock[], gutterX: number): TextBlock[][] {
-  const bands: TextBlock[][] = [];
-  let band: TextBlock[] = [];
-  for (const block of blocks) {
-    if (block.left < gutterX && block.right > gutterX) {
-      bands.push(removeNextSection(band, block));
-      band = [];
-    } else {
-      band.push(block);
-    }
-  }
-  return [...bands, band].map(found => removePreviousSection(found, gutterX));
-}
-
-/** The heading, title and dates above a full-width paragraph belong to it, not to a column. */
-function removeNextSection(band: TextBlock[], crossingBlock: TextBlock): TextBlock[] {
-  const minIndex = Math.max(band.length - MAX_LEADING_BLOCK_COUNT, 1);
-  for (let index = band.length; index >= minIndex; index--) {
-    const { top, firstLine } = band[index] ?? crossingBlock;
-    const blocksAbove = band.slice(0, index);
-    if (blocksAbove.every(block => top - block.bottom >= firstLine.fontSize)) {
-      return blocksAbove;
-    }
-  }
-  return band;
-}
-
-/**
- * Columns start at two headings side by side, or at a heading just below the CV's header.
- * What lies above that heading spans the page.
- */
-function removePreviousSection(band: TextBlock[], gutterX: number): TextBlock[] {
-  const headings = band.filter(block => block.isHeading);
-  const rightHeading = headings.find(block => block.left >= gutterX);
-  const pairedHeading = headings.find(
-    block =>
-      block.left < gutterX && rightHeading && isSameRow(block.firstLine, rightHeading.firstLine),
-  );
-  const heading = pairedHeading ?? headings[0];
-  if (!heading) {
-    return band;
-  }
-  const startIndex = band.findIndex(block => block.bottom > heading.top);
-  const isBelowHeader = band
-    .slice(0, startIndex)
-    .every(block => heading.top - block.top <= MAX_HEADER_HEIGHT && !hasYear(block));
-  return pairedHeading || isBelowHeader ? band.slice(startIndex) : band;
-}
-
-function hasYear(block: TextBlock): boolean {
-  return block.lines.some(line => YEAR.test(line.text));
-}
-
-function hasHeadingsOnBothSides({ left, right }: Columns): boolean {
+function hasIndependentSides({ gutterX, left, right }: Columns): boolean {
+  const leftHeadings = left.filter(block => block.isHeading);
   const rightHeadings = right.filter(block => block.isHeading);
-  return left
-    .filter(block => block.isHeading)
-    .some(heading => rightHeadings.some(other => hasSameStyle(heading.firstLine, other.firstLine)));
-}
-
-function hasIndependentSides(columns: Columns): boolean {
-  const { left, right } = columns;
-  const [minor, major] =
-    countCharacters(left) < countCharacters(right) ? [left, right] : [right, left];
+  const hasMatchingHeadings = leftHeadings.some(heading =>
+    rightHeadings.some(other => hasSameStyle(heading.firstLine, other.firstLine)),
+  );
+  if (hasMatchingHeadings) {
+    return true;
+  }
   if (
-    countLinesBeside(minor, major) < MIN_COLUMN_LINE_COUNT ||
-    countLinesBeside(major, minor) < MIN_COLUMN_LINE_COUNT ||
-    countSideChanges(columns) > MAX_SIDE_CHANGE_COUNT
+    !isDrawnByColumn([...left, ...right], gutterX) ||
+    countLinesBeside(left, right) < MIN_COLUMN_LINE_COUNT ||
+    countLinesBeside(right, left) < MIN_COLUMN_LINE_COUNT
   ) {
     return false;
   }
+  return (leftHeadings.length > 0 && rightHeadings.length > 0) || !isTable(left, right);
+}
+
+function isTable(left: TextBlock[], right: TextBlock[]): boolean {
+  const [minor, major] =
+    countCharacters(left) < countCharacters(right) ? [left, right] : [right, left];
   const alignedBlocks = minor.filter(block =>
     major.some(other => isSameRow(block.firstLine, other.firstLine)),
   );
-  const dateBlocks = minor.filter(hasYear);
-  return alignedBlocks.length < minor.length * 0.75 && dateBlocks.length < minor.length * 0.5;
+  return (
+    alignedBlocks.length >= minor.length * MIN_ALIGNED_SHARE ||
+    minor.filter(block => block.hasYear).length >= minor.length * MIN_DATED_SHARE
+  );
 }
 
 function countLinesBeside(side: TextBlock[], otherSide: TextBlock[]): number {
@@ -122,14 +73,6 @@ function countLinesBeside(side: TextBlock[], otherSide: TextBlock[]): number {
   return side
     .flatMap(block => block.lines)
     .filter(line => line.baseline >= top && line.baseline - line.fontSize <= bottom).length;
-}
-
-function countSideChanges({ left, right }: Columns): number {
-  const leftBlocks = new Set(left);
-  const sides = [...left, ...right]
-    .sort((first, second) => first.drawingIndex - second.drawingIndex)
-    .map(block => leftBlocks.has(block));
-  return sides.filter((side, index) => index > 0 && side !== sides[index - 1]).length;
 }
 
 function countCharacters(blocks: TextBlock[]): number {

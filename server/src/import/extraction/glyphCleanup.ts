@@ -11,7 +11,7 @@ const UNREADABLE_GLYPH = /[\p{Co}\p{Cc}\ufffd☎✆✉]/gu;
 const LIGATURE = /[\ufb00-\ufb06]/g;
 /** Word for Mac writes one hyphen as three characters. */
 const HYPHEN_VARIANT = /(?:-\u00ad*)?[\u2010\u2011]/g;
-const LETTER_SPACED_TEXT = /^(?:[\p{L}&]{1,3} ){3,}\p{L}{1,3}$/u;
+const LETTER_SPACED_TEXT = /^(?:[\p{L}&]{1,3} ){2,}\p{L}{1,3}$/u;
 const MAX_LETTER_SPACED_TOKEN_LENGTH = 1.5;
 
 /** An acute before any other letter is a mistyped apostrophe. */
@@ -44,7 +44,7 @@ export function cleanRunText({ text, fontName }: TextRun, gaps: string[]): strin
     .trim();
 }
 
-function isLetterSpaced(text: string): boolean {
+export function isLetterSpaced(text: string): boolean {
   const tokens = text.split(' ');
   const meanTokenLength = tokens.join('').length / tokens.length;
   return LETTER_SPACED_TEXT.test(text) && meanTokenLength <= MAX_LETTER_SPACED_TOKEN_LENGTH;

@@ -1,5 +1,5 @@
-import { createGapReader } from './drawnText.js';
-import { BULLET, cleanRunText } from './glyphCleanup.js';
+import { createGapReader, removeLetterSpacing } from './drawnText.js';
+import { BULLET, cleanRunText, isLetterSpaced } from './glyphCleanup.js';
 import type { PageContent, TextRun } from './types.js';
 
 /** In points. A larger name must not draw the lines around it into its row. */
@@ -24,23 +24,30 @@ export function hasSameStyle(first: TextRun, second: TextRun): boolean {
 
 /** Merges a page's runs into lines, in drawing order. A gap wider than a space ends a line. */
 export function createLines({ runs, glyphText }: PageContent): TextRun[] {
-  const lines: TextRun[] = [];
   const readGaps = createGapReader(glyphText);
+  const entries: { line: TextRun; gaps: string[] }[] = [];
   let previousRun: TextRun | undefined;
   for (const rawRun of runs) {
-    const run = { ...rawRun, text: cleanRunText(rawRun, readGaps(rawRun.text)) };
+    const gaps = readGaps(rawRun.text);
+    const run = { ...rawRun, text: cleanRunText(rawRun, gaps) };
     if (!run.text || (previousRun && isOverprint(previousRun, run))) {
       continue;
     }
     previousRun = run;
-    const line = lines.at(-1);
-    if (line && isContinuation(line, run)) {
-      lines[lines.length - 1] = appendRun(line, run);
+    const entry = entries.at(-1);
+    if (entry && isContinuation(entry.line, run)) {
+      entry.line = appendRun(entry.line, run);
+      entry.gaps = entry.gaps.concat(gaps);
     } else {
-      lines.push(run);
+      entries.push({ line: run, gaps });
     }
   }
-  return lines;
+  // Chromium draws each letter of a tracked heading as a run, so the spacing shows only now.
+  return entries.map(({ line, gaps }) =>
+    isLetterSpaced(line.text)
+      ? { ...line, text: removeLetterSpacing(line.text, gaps).trim() }
+      : line,
+  );
 }
 
 /** Shadows and synthetic bold draw the same text twice. */

@@ -39,6 +39,7 @@ export interface TextBlock {
   bottom: number;
   firstLine: TextRun;
   isHeading: boolean;
+  hasYear: boolean;
   drawingIndex: number;
 }
 
