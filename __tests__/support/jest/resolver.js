@@ -2,16 +2,10 @@ const resolveForReactNative = require('@react-native/jest-preset/jest/resolver')
 const resolveForWorklets = require('react-native-worklets/jest/resolver');
 
 // Their CommonJS builds break the worklets plugin, so load the source that Metro loads.
-const SOURCE_PACKAGES = [
-  '@gorhom/bottom-sheet',
-  'react-native-gesture-handler',
-  'react-native-sortables',
-];
+const SOURCE_PACKAGES = /^(@gorhom\/bottom-sheet|react-native-(gesture-handler|sortables))(\/|$)/;
 
 function selectSourceEntry(manifest) {
-  return SOURCE_PACKAGES.includes(manifest.name)
-    ? { ...manifest, main: manifest['react-native'] }
-    : manifest;
+  return { ...manifest, main: manifest['react-native'] ?? manifest.main };
 }
 
 module.exports = (request, options) =>
@@ -21,6 +15,6 @@ module.exports = (request, options) =>
       resolveForReactNative(path, {
         ...workletOptions,
         defaultResolver: options.defaultResolver,
-        packageFilter: selectSourceEntry,
+        packageFilter: SOURCE_PACKAGES.test(request) ? selectSourceEntry : undefined,
       }),
   });
