@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { runWithConnection } from '../src/db/connection.js';
 import { applyMigrations } from '../src/db/migrations.js';
+import { getDevDatabaseUrl } from './devConfig.js';
 
-export function replaceDatabaseName(databaseUrl: string, name: string): string {
+function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;
@@ -10,6 +12,12 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
 
 function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** The address of a database that does not exist yet, on the server that DATABASE_URL names. */
+export function createTemporaryDatabaseUrl(): string {
+  const name = `sayfa_test_${randomUUID().replaceAll('-', '')}`;
+  return replaceDatabaseName(getDevDatabaseUrl(process.env), name);
 }
 
 /** Creates the database when it is missing, and applies the migrations. */

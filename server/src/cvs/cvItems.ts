@@ -28,7 +28,7 @@ export function selectItems<Section extends ListSection>(
   section: Section,
 ): SQL<CvContent[Section]> {
   const table = ITEM_TABLES[section];
-  const { cvId, order, ...fields } = getTableColumns(ITEM_TABLES[section as ListSection]);
+  const { cvId, order, ...fields } = getTableColumns<(typeof ITEM_TABLES)[ListSection]>(table);
   const pairs = Object.entries(fields).map(([name, column]) => sql`${name}::text, ${column}`);
   const item = sql`json_build_object(${sql.join(pairs, sql`, `)})`;
   const query = sql`select json_agg(${item} order by ${order}) from ${table} where ${cvId} = ${cvs.id}`;

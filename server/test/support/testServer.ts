@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import express from 'express';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { dropDatabase, prepareDatabase, replaceDatabaseName } from '../../dev/databases.js';
-import { getDevDatabaseUrl, loadDevConfig } from '../../dev/devConfig.js';
+import { createTemporaryDatabaseUrl, dropDatabase, prepareDatabase } from '../../dev/databases.js';
+import { loadDevConfig } from '../../dev/devConfig.js';
 import { createFakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
 import { createFakeIdentity } from '../../dev/identity/fakeIdentity.js';
 import { createApp } from '../../src/app.js';
@@ -18,11 +17,6 @@ import { signInTestUser, type SignInOptions } from './testUser.js';
 /** `config` is merged into the development configuration. */
 type Overrides = Partial<Omit<Dependencies, 'config'>> & { config?: Partial<Config> };
 
-export function createTestDatabaseUrl(): string {
-  const name = `sayfa_test_${randomUUID().replaceAll('-', '')}`;
-  return replaceDatabaseName(getDevDatabaseUrl(process.env), name);
-}
-
 function createFakeClock() {
   let time = Date.now();
   return {
@@ -34,7 +28,7 @@ function createFakeClock() {
 
 /** Starts the real app on loopback with a database of its own, for the tests of one file. */
 export function useTestServer(createOverrides: () => Overrides | Promise<Overrides> = () => ({})) {
-  const databaseUrl = createTestDatabaseUrl();
+  const databaseUrl = createTemporaryDatabaseUrl();
   const clock = createFakeClock();
   const logLines: string[] = [];
   const stopFunctions: (() => Promise<void>)[] = [];

@@ -1,0 +1,88 @@
+import { once } from 'node:events';
+import { connect, createServer, type Socket } from 'node:net';
+import { expect, it, onTestFinished } from 'vitest';
+import { createFullCv } from '../support/cvFixtures.js';
+import { lockTable, waitUntilBlocked } from '../support/databaseProbes.js';
+import { expectProblem, runConcurrently, startRequest } from '../support/requests.js';
+import { useTestServer } from '../support/testServer.js';
+
+const server = useTestServer();
+
+/** A TCP proxy to PostgreSQL. Stopping it drops every connection and refuses new ones. */
+async function startDatabaseProxy() {
+  const target = new URL(server.databaseUrl);
+  const sockets = new Set<Socket>();
+  const proxy = { resetPattern: null as RegExp | null };
+  const tcpServer = createServer(client => {
+    const upstream = connect(Number(target.port || 5432), target.hostname);
+    for (const socket of [client, upstream]) {
+      sockets.add(socket);
+      socket.on('error', () => undefined);
+      socket.on('close', () => [client, upstream].forEach(end => end.destroy()));
+    }
+    client.on('data', chunk => proxy.resetPattern?.test(String(chunk)) && client.destroy());
+    client.pipe(upstream).pipe(client);
+  });
+  await once(tcpServer.listen(0, '127.0.0.1'), 'listening');
+  const { port } = tcpServer.address();
+
+  function stop(): void {
+    tcpServer.close();
+    sockets.forEach(socket => socket.destroy());
+  }
+  onTestFinished(stop);
+
+  const databaseUrl = Object.assign(new URL(target), { host: `127.0.0.1:${port}` }).href;
+  const instance = await server.startInstance({ config: { databaseUrl, databasePoolSize: 3 } });
+  const restart = () => once(tcpServer.listen(port, '127.0.0.1'), 'listening');
+  return Object.assign(proxy, { instance, stop, restart });
+}
+
+it('answers 503, on the health route too, while PostgreSQL is down', async () => {
+  const proxy = await startDatabaseProxy();
+  const user = await proxy.instance.signIn();
+
+  proxy.stop();
+
+  expectProblem(await user.saveCv(), 503, 'database_unavailable');
+  expectProblem(await user.refresh(), 503, 'database_unavailable');
+  expectProblem(await proxy.instance.api.get('/health'), 503, 'database_unavailable');
+});
+
+it('recovers by itself after PostgreSQL restarts', async () => {
+  const proxy = await startDatabaseProxy();
+  const user = await proxy.instance.signIn();
+  proxy.stop();
+  await runConcurrently(5, () => user.saveCv());
+
+  await proxy.restart();
+
+  expect((await user.saveCv()).status).toBe(200);
+});
+
+it('rolls back a save whose connection PostgreSQL terminates, and accepts the retry', async () => {
+  const user = await server.signIn();
+  const releaseLock = await lockTable(server, 'link_items');
+  const save = startRequest(user.saveCv(createFullCv('interrupted')));
+  await waitUntilBlocked(server, 1);
+
+  await server.query(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`);
+
+  expectProblem(await save, 503, 'database_unavailable');
+  await releaseLock();
+  const { body: cv } = await user.saveCv(createFullCv('retried'));
+  expect(await user.listCvs()).toEqual([cv]);
+});
+
+it('does not lose pool connections that break at BEGIN', async () => {
+  const proxy = await startDatabaseProxy();
+  const user = await proxy.instance.signIn();
+  proxy.resetPattern = /begin/;
+  await runConcurrently(6, () => user.saveCv());
+
+  proxy.resetPattern = null;
+
+  expect((await user.saveCv()).status).toBe(200);
+});
