@@ -27,6 +27,10 @@ function toThousandths(length: number, font: Font): number {
   return Math.round((length * 1000) / font.unitsPerEm);
 }
 
+function getGlyphHeight(character: string, font: Font): number {
+  return toThousandths(font.glyphForCodePoint(character.charCodeAt(0)).bbox.maxY, font);
+}
+
 function listKerning(font: Font): { pair: string; value: number }[] {
   const characters = [...KERNED_CHARACTERS];
   return characters
@@ -96,8 +100,6 @@ export async function buildFace(source: FaceSource, originalTtf: Buffer): Promis
   const glyphIds = [0, ...glyphs.map(glyph => glyph.id)];
   const kerning = listKerning(original);
   const { minX, minY, maxX, maxY } = font.bbox;
-  const getGlyphHeight = (character: string) =>
-    toThousandths(font.glyphForCodePoint(character.charCodeAt(0)).bbox.maxY, font);
 
   const pack: FontPack = {
     subsetName: `${createSubsetTag(ttf)}+${postScriptName}`,
@@ -106,8 +108,8 @@ export async function buildFace(source: FaceSource, originalTtf: Buffer): Promis
     italicAngle: Math.round(font.italicAngle),
     ascent: toThousandths(font.ascent, font),
     descent: toThousandths(font.descent, font),
-    capHeight: getGlyphHeight('H'),
-    xHeight: getGlyphHeight('x'),
+    capHeight: getGlyphHeight('H', font),
+    xHeight: getGlyphHeight('x', font),
     boundingBox: [minX, minY, maxX, maxY].map(value => toThousandths(value, font)),
     characters,
     advances: glyphs.map(glyph => toThousandths(glyph.advanceWidth, font)),

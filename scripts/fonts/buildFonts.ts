@@ -18,9 +18,12 @@ function writeAsset(relativePath: string, content: Buffer | string): void {
   writeFileSync(filePath, content);
 }
 
+function getIdentifier(postScriptName: string): string {
+  return postScriptName.replace('-', '');
+}
+
 function createPackIndex(faces: BuiltFace[]): string {
   const names = faces.map(face => face.postScriptName);
-  const getIdentifier = (name: string) => name.replace('-', '');
   const supportedCharacters = faces
     .filter(face => LAST_RESORT_FONT_IDS.some(fontId => fontId === face.postScriptName))
     .flatMap(face => [...face.pack.characters]);

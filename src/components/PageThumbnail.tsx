@@ -16,13 +16,7 @@ interface PageThumbnailProps {
   detail: ThumbnailDetail;
 }
 
-/** The first page of the PDF of `cv`. It is decorative: the control around it carries the label. */
-export const PageThumbnail = memo(function PageThumbnail({
-  cv,
-  photoUri,
-  width,
-  detail,
-}: PageThumbnailProps) {
+function FirstPage({ cv, photoUri, width, detail }: PageThumbnailProps) {
   const hasPhoto = photoUri !== null;
   const items = useMemo(
     () => createThumbnailItems(layoutFirstPage(cv, { hasPhoto }), detail),
@@ -50,7 +44,10 @@ export const PageThumbnail = memo(function PageThumbnail({
       </Svg>
     </View>
   );
-});
+}
+
+/** The first page of the PDF of `cv`. It is decorative: the control around it carries the label. */
+export const PageThumbnail = memo(FirstPage);
 
 function PagePath({ item: { data, paint, opacity } }: { item: PathItem }) {
   return (

@@ -1,4 +1,5 @@
 import { formatDateRange } from '../cv/dates';
+import { formatUrl } from '../cv/entryText';
 import { getInitials } from '../cv/initials';
 import { CV_LABELS } from '../cv/labels';
 import type { CvContent, Language } from '../generated';
@@ -53,6 +54,8 @@ export interface CvText {
 
 /** Later line breaks become spaces, so that no number of them makes a text taller than a page. */
 const MAX_PARAGRAPH_COUNT = 20;
+/** Any whitespace but a single space. */
+const EXCESS_WHITESPACE = /\s{2,}|[^\S ]/g;
 const WEB_SCHEME = /^https?:\/\//i;
 const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+$/;
 const PHONE_NUMBER = /^\+?[\d\s().–-]{7,}$/;
@@ -67,7 +70,7 @@ const EMPTY_ENTRY: Entry = {
 };
 
 function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(EXCESS_WHITESPACE, ' ').trim();
 }
 
 function joinParagraphs(text: string): string {
@@ -76,13 +79,13 @@ function joinParagraphs(text: string): string {
   return [...paragraphs.slice(0, MAX_PARAGRAPH_COUNT - 1), lastParagraph].join('\n').trim();
 }
 
-function getContactUrl(contact: string): string | null {
-  if (EMAIL_ADDRESS.test(contact)) {
-    return `mailto:${contact.replace(/[%?&#]/g, encodeURIComponent)}`;
+function linkContact(text: string): LinkedText {
+  if (EMAIL_ADDRESS.test(text)) {
+    return { text, url: `mailto:${text.replace(/[%?&#]/g, encodeURIComponent)}` };
   }
   // The "(0)" in "+44 (0) 20" is not dialled.
-  const digits = contact.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
-  return PHONE_NUMBER.test(contact) ? `tel:${digits}` : null;
+  const digits = text.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  return { text, url: PHONE_NUMBER.test(text) ? `tel:${digits}` : null };
 }
 
 function hasText({ text }: { text: string }): boolean {
@@ -93,30 +96,32 @@ function hasContent({ title, subtitle, dates, link, description, bullets }: Entr
   return [title, subtitle, dates, link?.text, description, ...bullets].some(Boolean);
 }
 
+function toEntries(entries: Partial<Entry>[]): Entry[] {
+  return entries.map(entry => ({ ...EMPTY_ENTRY, ...entry })).filter(hasContent);
+}
+
 export function createCvText(cv: CvContent): CvText {
   const { language } = cv;
   const labels = CV_LABELS[language];
   const unsupportedCharacters = new Set<string>();
-  const toLine = (text: string | null) =>
-    collapseSpaces(cleanText(text ?? '', unsupportedCharacters));
-  const toProse = (text: string | null) =>
-    joinParagraphs(cleanText(text ?? '', unsupportedCharacters));
-  const toList = (...texts: (string | null)[]) => texts.map(toLine).filter(Boolean).join(', ');
-  const toContact = (contact: string | null): LinkedText => {
-    const text = toLine(contact);
-    return { text, url: getContactUrl(text) };
-  };
-  const toWebLink = (url: string): LinkedText => ({
-    text: toLine(url.replace(WEB_SCHEME, '').replace(/^www\.|\/$/g, '')),
-    url: WEB_SCHEME.test(url) ? url : null,
-  });
-  const toEntries = (entries: Partial<Entry>[]) =>
-    entries.map(entry => ({ ...EMPTY_ENTRY, ...entry })).filter(hasContent);
+
+  function toLine(text: string | null): string {
+    return collapseSpaces(cleanText(text ?? '', unsupportedCharacters));
+  }
+  function toProse(text: string | null): string {
+    return joinParagraphs(cleanText(text ?? '', unsupportedCharacters));
+  }
+  function toList(...texts: (string | null)[]): string {
+    return texts.map(toLine).filter(Boolean).join(', ');
+  }
+  function toWebLink(url: string): LinkedText {
+    return { text: toLine(formatUrl(url)), url: WEB_SCHEME.test(url) ? url : null };
+  }
 
   const name = toLine(cv.fullName);
   const contacts: Contact[] = [
-    { field: 'email', ...toContact(cv.email) },
-    { field: 'phone', ...toContact(cv.phone) },
+    { field: 'email', ...linkContact(toLine(cv.email)) },
+    { field: 'phone', ...linkContact(toLine(cv.phone)) },
     { field: 'location', text: toLine(cv.location), url: null },
   ];
   return {
@@ -156,7 +161,7 @@ export function createCvText(cv: CvContent): CvText {
       cv.references.map(item => ({
         title: toLine(item.name),
         subtitle: toLine(item.position),
-        link: toContact(item.contact),
+        link: linkContact(toLine(item.contact)),
       })),
     ),
     skills: cv.skills.map(item => ({ text: toLine(item.name), note: '' })).filter(hasText),

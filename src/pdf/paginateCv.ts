@@ -36,9 +36,12 @@ function paginateColumns(
     : [];
   const sidebarPageCount = Math.max(sidebarPages.length, sidebar?.holdsAvatar ? 1 : 0);
   // Once the sidebar has ended, the main column takes its width too.
-  const getMainFrame = (index: number) =>
-    getFrame(sidebar && index >= sidebarPageCount ? FULL_WIDTH : main, mainTop, index);
-  return { mainPages: paginateColumn(blocks.main, getMainFrame, maxPageCount), sidebarPages };
+  const mainPages = paginateColumn(
+    blocks.main,
+    index => getFrame(sidebar && index >= sidebarPageCount ? FULL_WIDTH : main, mainTop, index),
+    maxPageCount,
+  );
+  return { mainPages, sidebarPages };
 }
 
 function countBlocksAfterFirstPage({ mainPages, sidebarPages }: PaginatedCv): number {

@@ -25,10 +25,10 @@ function loadFont(id: FontId): Font {
   codes.forEach((code, index) => {
     cids[code] = index + 1;
   });
-  const getPairCid = (offset: number) => cids[pack.kerningPairs.charCodeAt(offset)] ?? 0;
+  const pairCids = pack.kerningPairs.split('').map(character => cids[character.charCodeAt(0)]);
   const kerning = new Map<number, number>();
   pack.kerningValues.forEach((value, index) => {
-    kerning.set(getPairKey(getPairCid(index * 2), getPairCid(index * 2 + 1)), value);
+    kerning.set(getPairKey(pairCids[index * 2] ?? 0, pairCids[index * 2 + 1] ?? 0), value);
   });
   return { id, pack, cids, kerning };
 }

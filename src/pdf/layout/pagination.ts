@@ -41,6 +41,8 @@ interface PositionedBlock {
 
 /** A larger gap at the foot of a page looks like a fault, so spacing is tightened to fill it. */
 const MAX_BOTTOM_GAP = 70;
+/** Keeps shrinking finite when a draft beyond the field limits has a header that fills the page. */
+const MIN_FRAME_HEIGHT = 100;
 const HEIGHT_TOLERANCE = 0.01;
 
 /** The leading `blocks` that fit `frame` when all their spare space is given up. */
@@ -49,7 +51,8 @@ function takeFittingBlocks(blocks: Block[], { width, top }: ColumnFrame): Positi
   for (const block of blocks) {
     const previous = fittingBlocks[fittingBlocks.length - 1];
     // Only the first block may shrink to this frame. The others move whole to the next page.
-    const box = block.createBox({ width, maxHeight: previous ? Infinity : CONTENT_BOTTOM - top });
+    const maxHeight = previous ? Infinity : Math.max(CONTENT_BOTTOM - top, MIN_FRAME_HEIGHT);
+    const box = block.createBox({ width, maxHeight });
     const bottom = (previous ? previous.bottom + block.spaceBefore : top) + box.height;
     const spareSpace = previous ? previous.spareSpace + block.spareSpace : 0;
     if (previous && bottom - spareSpace > CONTENT_BOTTOM) {

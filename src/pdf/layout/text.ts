@@ -26,13 +26,18 @@ interface TextToken extends Token {
   text: string;
 }
 
+interface Line {
+  text: string;
+  width: number;
+}
+
 // Breaking before punctuation, never after a hyphen, because extractors drop a final hyphen.
 const BEFORE_PUNCTUATION = /(?=[/.@_?&=#-])/;
 /** A word that overflows its line is set this much smaller before it is broken at punctuation. */
 const MIN_WORD_SCALE = 0.88;
 /** A part of a word is set this much smaller before it is broken between letters. */
 const MIN_PART_SCALE = 0.7;
-const MIN_HEADLINE_SIZE = 15;
+const MIN_DISPLAY_SIZE = 19;
 
 function splitLongWord(word: string, style: TextStyle, maxWidth: number): string[] {
   return word
@@ -58,6 +63,24 @@ function tokenize(paragraph: string, style: TextStyle, maxWidth: number): TextTo
     });
   }
   return tokens;
+}
+
+function joinTokens(tokens: TextToken[]): Line {
+  return { text: tokens.map(token => token.text).join(''), width: measureLine(tokens) };
+}
+
+function wrapParagraph(
+  paragraph: string,
+  style: TextStyle,
+  maxWidth: number,
+  isBalanced: boolean,
+): Line[] {
+  const width = measureText(paragraph, style);
+  if (width <= maxWidth) {
+    return [{ text: `${paragraph} `, width }];
+  }
+  const breakLines = isBalanced ? breakIntoBalancedLines : breakIntoParagraph;
+  return breakLines(tokenize(paragraph, style, maxWidth), maxWidth).map(joinTokens);
 }
 
 function createLineItems(text: string, style: TextStyle, x: number, y: number): TextItem[] {
@@ -92,7 +115,7 @@ export function getXHeight(style: FontStyle): number {
 }
 
 /**
- * Wraps `text`, in which words are separated by single spaces and paragraphs by `\n`.
+ * Wraps `text`, in which words are separated by single spaces.
  * The box is as wide as its longest line.
  */
 export function createText(
@@ -104,18 +127,14 @@ export function createText(
   if (text === '') {
     return EMPTY_BOX;
   }
-  const breakLines = isBalanced ? breakIntoBalancedLines : breakIntoParagraph;
-  const lines = text
-    .split('\n')
-    .flatMap(paragraph => breakLines(tokenize(paragraph, style, maxWidth), maxWidth));
-  const width = Math.min(maxWidth, Math.max(...lines.map(measureLine)));
+  const lines = wrapParagraph(text, style, maxWidth, isBalanced);
+  const width = Math.min(maxWidth, Math.max(...lines.map(line => line.width)));
   const baseline = (style.lineHeight + getCapHeight(style)) / 2;
-  const nodes = lines.flatMap((tokens, index) => {
-    const lineWidth = measureLine(tokens);
-    const lineStyle = lineWidth > width ? resizeStyle(style, width / lineWidth) : style;
-    const x = getAlignmentOffset(Math.max(0, width - lineWidth), align);
-    const lineText = tokens.map(token => token.text).join('');
-    return createLineItems(lineText, lineStyle, x, baseline + index * style.lineHeight);
+  const nodes: TextItem[] = [];
+  lines.forEach((line, index) => {
+    const lineStyle = line.width > width ? resizeStyle(style, width / line.width) : style;
+    const x = getAlignmentOffset(Math.max(0, width - line.width), align);
+    nodes.push(...createLineItems(line.text, lineStyle, x, baseline + index * style.lineHeight));
   });
   return { width, height: lines.length * style.lineHeight, baseline, nodes };
 }
@@ -124,7 +143,10 @@ export function resizeStyle(style: TextStyle, scale: number): TextStyle {
   return { ...style, size: style.size * scale, lineHeight: style.lineHeight * scale };
 }
 
-/** Reduces a display style until `text` takes at most `maxLineCount` lines with no broken word. */
+/**
+ * Reduces a display style until `text` takes at most `maxLineCount` lines with no broken word.
+ * `\n` in `text` forces a line break.
+ */
 export function fitStyle(
   text: string,
   style: TextStyle,
@@ -136,7 +158,7 @@ export function fitStyle(
     .flatMap(paragraph => breakIntoLines(tokenize(paragraph, style, Infinity), maxWidth));
   const isFitting =
     lines.length <= maxLineCount && lines.every(line => measureLine(line) <= maxWidth);
-  return isFitting || style.size <= MIN_HEADLINE_SIZE
+  return isFitting || style.size <= MIN_DISPLAY_SIZE
     ? style
     : fitStyle(text, resizeStyle(style, 0.95), maxWidth, maxLineCount);
 }

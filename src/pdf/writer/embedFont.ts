@@ -1,5 +1,5 @@
 import { toByteArray } from 'base64-js';
-import { PDFString, type PDFContext, type PDFRef } from 'pdf-lib';
+import { PDFNumber, PDFString, type PDFContext, type PDFRef } from 'pdf-lib';
 import { getFont, type FontId } from '../fonts/font';
 import type { FontPack } from '../fonts/fontPack';
 
@@ -7,15 +7,35 @@ const SERIF_FLAG = 2;
 const SYMBOLIC_FLAG = 4;
 const ITALIC_FLAG = 64;
 
-const decodedStreams = new Map<string, Uint8Array>();
-
-function registerStream(context: PDFContext, base64: string, entries = {}): PDFRef {
-  const bytes = decodedStreams.get(base64) ?? toByteArray(base64);
-  decodedStreams.set(base64, bytes);
-  return context.register(context.stream(bytes, { Filter: 'FlateDecode', ...entries }));
+/** The parts of a font that every document shares. */
+interface FontData {
+  pack: FontPack;
+  widths: PDFNumber[];
+  fontFile: Uint8Array;
+  cidToGidMap: Uint8Array;
+  toUnicode: Uint8Array;
 }
 
-function registerDescriptor(context: PDFContext, pack: FontPack): PDFRef {
+const loadedFontData = new Map<FontId, FontData>();
+
+function getFontData(fontId: FontId): FontData {
+  const { pack } = getFont(fontId);
+  const data = loadedFontData.get(fontId) ?? {
+    pack,
+    widths: pack.advances.map(advance => PDFNumber.of(advance)),
+    fontFile: toByteArray(pack.streams.fontFile),
+    cidToGidMap: toByteArray(pack.streams.cidToGidMap),
+    toUnicode: toByteArray(pack.streams.toUnicode),
+  };
+  loadedFontData.set(fontId, data);
+  return data;
+}
+
+function registerStream(context: PDFContext, deflatedBytes: Uint8Array, entries = {}): PDFRef {
+  return context.register(context.stream(deflatedBytes, { Filter: 'FlateDecode', ...entries }));
+}
+
+function registerDescriptor(context: PDFContext, { pack, fontFile }: FontData): PDFRef {
   const descriptor = context.obj({
     Type: 'FontDescriptor',
     FontName: pack.subsetName,
@@ -29,34 +49,35 @@ function registerDescriptor(context: PDFContext, pack: FontPack): PDFRef {
     XHeight: pack.xHeight,
     // Required, and 0 means unknown. Viewers need it only to substitute a missing font.
     StemV: 0,
-    FontFile2: registerStream(context, pack.streams.fontFile, { Length1: pack.fontFileByteCount }),
+    FontFile2: registerStream(context, fontFile, { Length1: pack.fontFileByteCount }),
   });
   return context.register(descriptor);
 }
 
 /** Registers a Type 0 font whose two-byte character codes are the CIDs of its pack. */
 export function embedFont(context: PDFContext, fontId: FontId): PDFRef {
-  const { pack } = getFont(fontId);
+  const data = getFontData(fontId);
+  const { subsetName } = data.pack;
   const cidFont = context.obj({
     Type: 'Font',
     Subtype: 'CIDFontType2',
-    BaseFont: pack.subsetName,
+    BaseFont: subsetName,
     CIDSystemInfo: {
       Registry: PDFString.of('Adobe'),
       Ordering: PDFString.of('Identity'),
       Supplement: 0,
     },
-    FontDescriptor: registerDescriptor(context, pack),
-    CIDToGIDMap: registerStream(context, pack.streams.cidToGidMap),
-    W: [1, pack.advances],
+    FontDescriptor: registerDescriptor(context, data),
+    CIDToGIDMap: registerStream(context, data.cidToGidMap),
+    W: [1, data.widths],
   });
   const font = context.obj({
     Type: 'Font',
     Subtype: 'Type0',
-    BaseFont: pack.subsetName,
+    BaseFont: subsetName,
     Encoding: 'Identity-H',
     DescendantFonts: [context.register(cidFont)],
-    ToUnicode: registerStream(context, pack.streams.toUnicode),
+    ToUnicode: registerStream(context, data.toUnicode),
   });
   return context.register(font);
 }

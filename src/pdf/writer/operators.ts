@@ -23,10 +23,18 @@ export function toPdfY(y: number): number {
   return roundLength(PAGE_HEIGHT - y);
 }
 
+const formattedColors = new Map<string, string>();
+
+function formatChannel(hex: string): number {
+  return Math.round((parseInt(hex, 16) * 1000) / 255) / 1000;
+}
+
 function formatColor(color: string): string {
-  const formatChannel = (offset: number) =>
-    Math.round((parseInt(color.slice(offset, offset + 2), 16) * 1000) / 255) / 1000;
-  return `${formatChannel(1)} ${formatChannel(3)} ${formatChannel(5)}`;
+  const operands =
+    formattedColors.get(color) ??
+    [1, 3, 5].map(offset => formatChannel(color.slice(offset, offset + 2))).join(' ');
+  formattedColors.set(color, operands);
+  return operands;
 }
 
 function formatPath(path: PathSegment[]): string {

@@ -10,12 +10,16 @@ const MIN_PAIR_WIDTH = 400;
 const MAX_PAIRED_ITEM_COUNT = 5;
 const MAX_PAIRED_TEXT_LENGTH = 42;
 
-/** Short lists of languages and links sit side by side, which often saves a page. */
-function canPairLists(cv: CvText, column: Column): boolean {
-  const isShortList = (items: { text: string }[]) =>
+function isShortList(items: { text: string }[]): boolean {
+  return (
     items.length > 0 &&
     items.length <= MAX_PAIRED_ITEM_COUNT &&
-    items.every(({ text }) => text.length <= MAX_PAIRED_TEXT_LENGTH);
+    items.every(({ text }) => text.length <= MAX_PAIRED_TEXT_LENGTH)
+  );
+}
+
+/** Short lists of languages and links sit side by side, which often saves a page. */
+function canPairLists(cv: CvText, column: Column): boolean {
   const hasRoom = column.width >= MIN_PAIR_WIDTH && !column.gutterWidth;
   return hasRoom && PAIRED_SECTIONS.every(sectionId => isShortList(cv[sectionId]));
 }
@@ -50,13 +54,15 @@ function createBlocks(sectionIds: SectionId[], cv: CvText, column: Column): Bloc
 }
 
 /** Empty sections vanish, and the sidebar never holds what a short CV is mainly about. */
-function assignSections({ main, sidebar }: Template, cv: CvText) {
-  const hasContent = (sectionId: SectionId) => cv[sectionId].length > 0;
-  const sidebarIds = sidebar?.sections.filter(hasContent) ?? [];
-  const isStudentCv = !hasContent('experience') && sidebarIds.includes('education');
+function assignSections(
+  { main, sidebar }: Template,
+  cv: CvText,
+): Record<'mainIds' | 'sidebarIds', SectionId[]> {
+  const sidebarIds = sidebar?.sections.filter(sectionId => cv[sectionId].length > 0) ?? [];
+  const isStudentCv = cv.experience.length === 0 && sidebarIds.includes('education');
   const mainIds = main.sections
     .map(sectionId => (isStudentCv && sectionId === 'experience' ? 'education' : sectionId))
-    .filter(hasContent);
+    .filter(sectionId => cv[sectionId].length > 0);
   return mainIds.length === 0
     ? { mainIds: sidebarIds, sidebarIds: [] }
     : { mainIds, sidebarIds: sidebarIds.filter(sectionId => !mainIds.includes(sectionId)) };

@@ -57,12 +57,13 @@ function createBullets(bullets: string[], { body, bulletColor }: Column, width: 
 /** The label on the left and the dates on the right, joined by a leader when the label is short. */
 function createDatedLine(
   createLabel: (maxWidth: number) => Box,
-  dateText: string,
-  { style, pillColor, leaderColor }: RightDateStyle,
+  dateText: Box,
+  { pillColor, leaderColor }: RightDateStyle,
   width: number,
 ): Box {
-  const text = tagBox(createText(dateText, style, width), { role: 'P' });
-  const dates = pillColor ? createChip(text, { fill: pillColor }, text.height, 0) : text;
+  const dates = pillColor
+    ? createChip(dateText, { fill: pillColor }, dateText.height, 0)
+    : dateText;
   const dateX = width - dates.width;
   const label = createLabel(dateX - DATE_GAP);
   const line = arrangeRow([
@@ -81,28 +82,30 @@ function createDatedLine(
 /** The title, and below it the organization or school with the dates. */
 function createEntryHead(entry: Entry, column: Column, width: number): Box[] {
   const { dates: dateStyle, align } = column;
-  const createTitle = (maxWidth: number) =>
-    tagBox(createText(entry.title, column.title, maxWidth, { align }), { role: 'H3' });
-  const createSubtitle = (maxWidth: number) =>
-    tagBox(createText(entry.subtitle, column.subtitle, maxWidth, { align }), { role: 'P' });
-  const createDates = () => tagBox(createText(entry.dates, dateStyle.style, width), { role: 'P' });
+  function createTitle(maxWidth: number): Box {
+    return tagBox(createText(entry.title, column.title, maxWidth, { align }), { role: 'H3' });
+  }
+  function createSubtitle(maxWidth: number): Box {
+    return tagBox(createText(entry.subtitle, column.subtitle, maxWidth, { align }), { role: 'P' });
+  }
 
   if (!entry.dates || dateStyle.placement === 'gutter') {
     return [createTitle(width), createSubtitle(width)];
   }
+  const dates = tagBox(createText(entry.dates, dateStyle.style, width), { role: 'P' });
   switch (dateStyle.placement) {
     case 'below':
-      return [createTitle(width), createSubtitle(width), createDates()];
+      return [createTitle(width), createSubtitle(width), dates];
     case 'inline': {
       const separator = createSeparator(column.subtitle, dateStyle.separator);
-      const parts = [createSubtitle(width), createDates()];
+      const parts = [createSubtitle(width), dates];
       return [createTitle(width), createFlow(parts, width, { gap: 5, separator, align })];
     }
     case 'right':
       // Only a school without a degree has no subtitle, and it has no bullets to be parted from.
       return entry.subtitle
-        ? [createTitle(width), createDatedLine(createSubtitle, entry.dates, dateStyle, width)]
-        : [createDatedLine(createTitle, entry.dates, dateStyle, width)];
+        ? [createTitle(width), createDatedLine(createSubtitle, dates, dateStyle, width)]
+        : [createDatedLine(createTitle, dates, dateStyle, width)];
   }
 }
 

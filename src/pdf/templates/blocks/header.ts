@@ -36,12 +36,15 @@ function fitNameStyle(name: string, style: TextStyle, width: number): TextStyle 
     : fitStyle(name, resizeStyle(style, MIN_ONE_LINE_SCALE), width, 2);
 }
 
+/** `\n` in `name` forces a line break. */
 export function createName(name: string, styles: IdentityStyle, width: number): Box {
   const { align, surname } = styles;
   const lastStyle = fitNameStyle(name, surname ?? styles.name, width);
   if (!surname) {
-    const text = createText(name, lastStyle, width, { align, isBalanced: true });
-    return tagBox(alignBox(text, align ? width : text.width, align), { role: 'H1' });
+    const lines = name
+      .split('\n')
+      .map(line => createText(line, lastStyle, width, { align, isBalanced: true }));
+    return tagBox(alignBox(stackBoxes(lines), width, align), { role: 'H1' });
   }
   const firstStyle = resizeStyle(styles.name, lastStyle.size / surname.size);
   const words = name

@@ -10,9 +10,9 @@ import {
   type Box,
 } from '../../layout/box';
 import type { Tag } from '../../layout/page';
-import type { AvailableSpace, Block } from '../../layout/pagination';
+import type { Block } from '../../layout/pagination';
 import { createText } from '../../layout/text';
-import type { Column, SectionId } from '../template';
+import type { Column, HeadingStyle, SectionId } from '../template';
 import { createEntry, createProse } from './entry';
 import { createLinkRows, createListRows, type ListRows } from './lists';
 
@@ -48,17 +48,21 @@ function createListBlocks({ rows, gap }: ListRows): Block[] {
   });
 }
 
+function createSummaryBlock(summary: string, { lead, body, align }: Column): Block {
+  const style = lead && summary.length <= MAX_LEAD_LENGTH ? lead : body;
+  return createFlexibleBlock(0, space =>
+    shrinkToHeight(
+      width => createProse(summary, style, width, align),
+      space.width,
+      space.maxHeight,
+    ),
+  );
+}
+
 function createItemBlocks(sectionId: SectionId, cv: CvText, column: Column): Block[] {
   switch (sectionId) {
-    case 'summary': {
-      const style = column.lead && cv.summary.length <= MAX_LEAD_LENGTH ? column.lead : column.body;
-      const createSummary = (width: number) => createProse(cv.summary, style, width, column.align);
-      return [
-        createFlexibleBlock(0, ({ width, maxHeight }) =>
-          shrinkToHeight(createSummary, width, maxHeight),
-        ),
-      ];
-    }
+    case 'summary':
+      return [createSummaryBlock(cv.summary, column)];
     case 'skills':
     case 'languages':
       return createListBlocks(createListRows(cv[sectionId], column[sectionId], column));
@@ -73,41 +77,34 @@ function createItemBlocks(sectionId: SectionId, cv: CvText, column: Column): Blo
   }
 }
 
-function createHeading(
-  sectionId: SectionId,
-  { language }: CvText,
-  column: Column,
-  width: number,
-): Box {
-  const { style, isUpperCase, decorate } = column.heading;
-  const label = CV_LABELS[language].sections[sectionId];
-  const text = createText(isUpperCase ? toUpperCase(label, language) : label, style, width);
-  const box = tagBox(text, { role: 'H2' });
+function createHeading(label: string, { style, decorate }: HeadingStyle, width: number): Box {
+  const box = tagBox(createText(label, style, width), { role: 'H2' });
   return decorate ? decorate(box, width) : box;
 }
 
 /** A heading is one block with its first item, so it is never left alone at the foot of a page. */
-function joinHeading(heading: Box, firstItem: Block, column: Column, space: AvailableSpace): Box {
-  if (column.heading.isInGutter) {
-    return arrangeRow([
-      { box: heading, x: -(column.gutterWidth ?? 0) },
-      { box: firstItem.createBox(space), x: 0 },
-    ]);
-  }
-  const gap = column.spacing.belowHeading;
-  const maxHeight = space.maxHeight - heading.height - gap;
-  return stackBoxes([heading, firstItem.createBox({ ...space, maxHeight })], gap);
+function addHeading(label: string, firstItem: Block, column: Column): Block {
+  const { aboveHeading, belowHeading } = column.spacing;
+  return createFlexibleBlock(aboveHeading, space => {
+    const heading = createHeading(label, column.heading, space.width);
+    if (column.heading.isInGutter) {
+      return arrangeRow([
+        { box: heading, x: -(column.gutterWidth ?? 0) },
+        { box: firstItem.createBox(space), x: 0 },
+      ]);
+    }
+    const maxHeight = space.maxHeight - heading.height - belowHeading;
+    return stackBoxes([heading, firstItem.createBox({ ...space, maxHeight })], belowHeading);
+  });
 }
 
 /** The section `sectionId` of `cv` must not be empty. */
 export function createSectionBlocks(sectionId: SectionId, cv: CvText, column: Column): Block[] {
-  const sectionTag: Tag = { role: 'Sect' };
+  const sectionName = CV_LABELS[cv.language].sections[sectionId];
+  const label = column.heading.isUpperCase ? toUpperCase(sectionName, cv.language) : sectionName;
   const hasHeading = sectionId !== 'summary' || !column.lead;
-  const addHeading = (item: Block) =>
-    createFlexibleBlock(column.spacing.aboveHeading, space =>
-      joinHeading(createHeading(sectionId, cv, column, space.width), item, column, space),
-    );
+  const sectionTag: Tag = { role: 'Sect' };
   return createItemBlocks(sectionId, cv, column)
-    .map((item, index) => (index === 0 && hasHeading ? addHeading(item) : item))
+    .map((item, index) => (index === 0 && hasHeading ? addHeading(label, item, column) : item))
     .map(block => ({ ...block, createBox: space => tagBox(block.createBox(space), sectionTag) }));
 }
