@@ -1,0 +1,74 @@
+import type { CvContent, Operation } from '../generated';
+import { createEntry, getItems } from './items';
+import { normalizeEntry, normalizeTextField } from './normalization';
+import { PERSONAL_FIELDS, type ListSection, type SectionItem, type TextField } from './sections';
+
+const TEXT_FIELDS: TextField[] = [...PERSONAL_FIELDS, 'summary'];
+
+function getSortMonth(item: SectionItem): string | null {
+  return 'startMonth' in item ? (item.startMonth ?? item.endMonth) : null;
+}
+
+/** A dated item goes before the first older one, as CVs list them. Any other item goes last. */
+function insertItem(items: SectionItem[], item: SectionItem): SectionItem[] {
+  const month = getSortMonth(item);
+  const index = items.findIndex(other => month !== null && (getSortMonth(other) ?? month) < month);
+  return index === -1 ? [...items, item] : [...items.slice(0, index), item, ...items.slice(index)];
+}
+
+function normalizeItem(section: ListSection, item: SectionItem): SectionItem {
+  return normalizeEntry(createEntry(section, item)).item;
+}
+
+function applyOperation(cv: CvContent, operation: Operation, createId: () => string): CvContent {
+  if (operation.type === 'set') {
+    const fields = TEXT_FIELDS.filter(field => field in operation.values);
+    return fields.reduce(normalizeTextField, { ...cv, ...operation.values });
+  }
+  const { section } = operation;
+  const items = getItems(cv, section);
+  switch (operation.type) {
+    case 'add':
+      return {
+        ...cv,
+        [section]: insertItem(
+          items,
+          normalizeItem(section, { id: createId(), ...operation.values }),
+        ),
+      };
+    case 'update':
+      return {
+        ...cv,
+        [section]: items.map(item =>
+          item.id === operation.itemId
+            ? normalizeItem(section, Object.assign({}, item, operation.values))
+            : item,
+        ),
+      };
+    case 'remove':
+      return { ...cv, [section]: items.filter(item => item.id !== operation.itemId) };
+  }
+}
+
+export function applyOperations(
+  cv: CvContent,
+  operations: Operation[],
+  createId: () => string,
+): CvContent {
+  return operations.reduce((result, operation) => applyOperation(result, operation, createId), cv);
+}
+
+/** True when a field or list that `operations` touch differs between `baseCv` and `currentCv`. */
+export function hasOperationConflict(
+  operations: Operation[],
+  baseCv: CvContent,
+  currentCv: CvContent,
+): boolean {
+  return operations
+    .flatMap<TextField | ListSection>(operation =>
+      operation.type === 'set'
+        ? TEXT_FIELDS.filter(field => field in operation.values)
+        : operation.section,
+    )
+    .some(key => baseCv[key] !== currentCv[key]);
+}

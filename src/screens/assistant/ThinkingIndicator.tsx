@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Skeleton } from '../../components/Skeleton';
+import { SPACING } from '../../theme';
+
+export function ThinkingIndicator() {
+  const { t } = useTranslation();
+  return (
+    <View role="status" aria-live="polite" style={styles.indicator}>
+      <View style={styles.label}>
+        <Icon name="sparkles" size="small" color="mutedText" />
+        <AppText variant="callout" color="mutedText">
+          {t('assistant.thinking')}
+        </AppText>
+      </View>
+      <Skeleton width="72%" />
+      <Skeleton width="44%" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { gap: SPACING.sm },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});
