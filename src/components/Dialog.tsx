@@ -30,8 +30,13 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const cancel = () => onAnswer(false);
+
+  function cancel() {
+    onAnswer(false);
+  }
+
   useAndroidBack(true, cancel);
+
   return (
     <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.overlay}>
       <Pressable

@@ -47,6 +47,11 @@ export function Screen({ header, footer, floating, background = 'canvas', childr
         </View>
       )}
       {floating && (
+        <View style={[styles.bottomEdge, { height: bottomInset, backgroundColor }]}>
+          <EdgeFade side="top" height={SIZE.button} color={backgroundColor} />
+        </View>
+      )}
+      {floating && (
         <View style={[COLUMN_STYLE, styles.floating, { bottom: bottomInset }]}>{floating}</View>
       )}
     </View>
@@ -58,5 +63,6 @@ const styles = StyleSheet.create({
   bar: { zIndex: 1 },
   header: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, gap: SPACING.md },
   footer: { paddingTop: SPACING.xs, gap: SPACING.sm },
+  bottomEdge: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   floating: { position: 'absolute', pointerEvents: 'box-none' },
 });

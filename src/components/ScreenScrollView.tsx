@@ -1,4 +1,4 @@
-import { createContext, useContext, type ComponentProps } from 'react';
+import { createContext, useContext, useImperativeHandle, type ComponentProps } from 'react';
 import type { ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -32,21 +32,20 @@ export function useScreenScrollRef() {
   return useContext(ScrollRefContext);
 }
 
-interface ScreenScrollViewProps extends Omit<
-  ComponentProps<typeof KeyboardAwareScrollView>,
-  'ref'
-> {
+interface ScreenScrollViewProps extends ComponentProps<typeof KeyboardAwareScrollView> {
   floatingHeight?: number;
 }
 
 /** Scrolls a screen's content and keeps the focused field above the keyboard. */
 export function ScreenScrollView({
+  ref,
   floatingHeight,
   contentContainerStyle,
   ...props
 }: ScreenScrollViewProps) {
   const contentStyle = useContentStyle(floatingHeight);
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  useImperativeHandle(ref, () => scrollRef.current!, [scrollRef]);
   return (
     <ScrollRefContext value={scrollRef}>
       <KeyboardAwareScrollView

@@ -12,8 +12,14 @@ export const editor = {
   fillFromPdf: 'Fill from PDF',
   discardMessage: 'Your changes to “{{title}}” have not been saved.',
   nameRequired: 'Add your name to share the PDF.',
-  summaryPlaceholder:
-    'Two or three sentences: what you do, for how long, and what you are best at.',
+  placeholders: {
+    fullName: 'First and last name',
+    headline: 'e.g. Product Manager',
+    email: 'name@example.com',
+    phone: 'With country code',
+    location: 'City, country',
+    summary: 'Two or three sentences: what you do, for how long, and what you are best at.',
+  },
   roleCount_one: '{{count}} role',
   roleCount_other: '{{count}} roles',
   namesAndMore: '{{names}} and {{more}} more',

@@ -24,7 +24,7 @@ export const common: typeof english = {
   discard: {
     title: 'Değişiklikler silinsin mi?',
     confirm: 'Kaydetmeden çık',
-    cancel: 'Düzenlemeye devam et',
+    cancel: 'Düzenlemeye dön',
   },
   fields: {
     fullName: 'Ad soyad',

@@ -13,8 +13,14 @@ export const editor: typeof english = {
   fillFromPdf: "PDF'ten doldur",
   discardMessage: '“{{title}}” üzerinde yaptığınız değişiklikler kaydedilmedi.',
   nameRequired: "PDF'i paylaşmak için adınızı yazın.",
-  summaryPlaceholder:
-    'İki üç cümleyle: ne iş yapıyorsunuz, ne zamandır ve en çok hangi konuda iyisiniz?',
+  placeholders: {
+    fullName: 'Adınız ve soyadınız',
+    headline: 'Örn. Ürün Yöneticisi',
+    email: 'ad@ornek.com',
+    phone: 'Ülke koduyla birlikte',
+    location: 'İlçe, şehir',
+    summary: 'İki üç cümleyle: ne iş yapıyorsunuz, ne zamandır ve en çok hangi konuda iyisiniz?',
+  },
   roleCount_one: '{{count}} pozisyon',
   roleCount_other: '{{count}} pozisyon',
   namesAndMore: '{{names}} ve {{more}} tane daha',

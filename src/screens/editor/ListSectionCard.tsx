@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddRow } from '../../components/AddRow';
 import type { IconName } from '../../components/Icon';
@@ -30,11 +30,7 @@ const ICONS: Record<ListSection, IconName> = {
 /** How many items the collapsed card names. */
 const NAMED_ITEM_COUNT = 2;
 
-export const ListSectionCard = memo(function ListSectionCard({
-  section,
-}: {
-  section: ListSection;
-}) {
+export function ListSectionCard({ section }: { section: ListSection }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -97,4 +93,4 @@ export const ListSectionCard = memo(function ListSectionCard({
       />
     </SectionCard>
   );
-});
+}

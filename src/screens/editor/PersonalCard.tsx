@@ -1,4 +1,4 @@
-import { createRef, Fragment, memo, useState } from 'react';
+import { createRef, Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps } from 'react-native';
 import { Avatar } from '../../components/Avatar';
@@ -48,7 +48,8 @@ export function PersonalCard({ focusField }: PersonalCardProps) {
   );
 }
 
-const PersonalFields = memo(function PersonalFields({ focusField }: PersonalCardProps) {
+function PersonalFields({ focusField }: PersonalCardProps) {
+  const { t } = useTranslation();
   const [fields] = useState(() =>
     PERSONAL_FIELDS.map(field => ({ field, inputRef: createRef<TextInput>() })),
   );
@@ -61,6 +62,7 @@ const PersonalFields = memo(function PersonalFields({ focusField }: PersonalCard
             <DraftField
               field={field}
               inputRef={inputRef}
+              placeholder={t(`editor.placeholders.${field}`)}
               isFocusRequested={field === focusField}
               maxCharacterCount={LIMITS.textLength[field === 'email' ? 'email' : 'line']}
               {...INPUT_PROPS[field]}
@@ -77,4 +79,4 @@ const PersonalFields = memo(function PersonalFields({ focusField }: PersonalCard
       <PhotoRow />
     </>
   );
-});
+}

@@ -24,7 +24,11 @@ export function SkillChips({ onMove }: { onMove: MoveHandler }) {
   return (
     <>
       <View style={styles.chips}>
-        <Sortable.Flex {...sortableProps} gap={SPACING.sm} dragActivationDelay={HOLD_DURATION_MS}>
+        <Sortable.Flex
+          {...sortableProps}
+          gap={SPACING.xs + 2}
+          dragActivationDelay={HOLD_DURATION_MS}
+        >
           {skills.map((skill, index) => (
             <SkillChip
               key={skill.id}
@@ -69,7 +73,7 @@ function SkillChip({ skill, index, skillCount, onMove }: SkillChipProps) {
         onPress={() => navigation.navigate('EntryForm', { section: 'skills', itemId: skill.id })}
         style={styles.name}
       >
-        <AppText variant="calloutStrong" numberOfLines={1}>
+        <AppText variant="callout" numberOfLines={1}>
           {skill.name}
         </AppText>
       </Touchable>
@@ -79,7 +83,7 @@ function SkillChip({ skill, index, skillCount, onMove }: SkillChipProps) {
         onPress={() => dispatch(removeDraftItem('skills', skill.id))}
         style={styles.remove}
       >
-        <Icon name="close" size="medium" color="mutedText" />
+        <Icon name="close" size="small" color="mutedText" />
       </Touchable>
     </View>
   );
@@ -95,8 +99,13 @@ function createStyles(colors: Colors) {
       maxWidth: 208,
       minHeight: SIZE.touchTarget,
       justifyContent: 'center',
-      paddingLeft: SPACING.lg,
+      paddingLeft: SPACING.md + 2,
     },
-    remove: { width: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
+    remove: {
+      width: SIZE.touchTarget,
+      marginLeft: -SPACING.sm,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
   });
 }

@@ -29,7 +29,7 @@ export function SummaryCard({ isFocusRequested }: { isFocusRequested: boolean })
         isFocusRequested={isFocusRequested}
         isLabelHidden
         multiline
-        placeholder={t('editor.summaryPlaceholder')}
+        placeholder={t('editor.placeholders.summary')}
         maxCharacterCount={LIMITS.textLength.summary}
         style={styles.input}
       />

@@ -33,7 +33,7 @@ export function EntryForm({
   const { section } = entry;
   const Fields = SECTION_FIELDS[section];
 
-  const resolver = (values: EntryFormValues): ResolverResult<EntryFormValues> => {
+  function validateValues(values: EntryFormValues): ResolverResult<EntryFormValues> {
     const errors = Object.entries(findEntryErrors(toEntry(section, values))).map(
       ([field, error]) => [field, { type: error.code, message: getErrorMessage(error) }] as const,
     );
@@ -41,8 +41,9 @@ export function EntryForm({
       return { values, errors: {} };
     }
     return { values: {}, errors: { item: Object.fromEntries(errors) } };
-  };
-  const form = useForm({ defaultValues: toFormValues(entry), resolver });
+  }
+
+  const form = useForm({ defaultValues: toFormValues(entry), resolver: validateValues });
   const { handleSubmit } = form;
 
   useEffect(() => {

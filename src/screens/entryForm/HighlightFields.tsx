@@ -34,10 +34,11 @@ export function HighlightFields() {
 
   const renderHighlight = useCallback(
     ({ id, text }: Highlight, index: number) => {
-      const replaceWith = (replacements: Highlight[]) =>
+      function replaceWith(replacements: Highlight[]) {
         editHighlights(current =>
           current.flatMap(other => (other.id === id ? replacements : other)),
         );
+      }
       return (
         <HighlightRow
           initialText={text}

@@ -18,13 +18,24 @@ function ExperienceFields() {
   return (
     <>
       <DividedCard>
-        <FormTextField name="item.role" nextName="item.organization" label={t('entry.role')} />
+        <FormTextField
+          name="item.role"
+          nextName="item.organization"
+          label={t('entry.role')}
+          placeholder={t('entry.placeholders.role')}
+        />
         <FormTextField
           name="item.organization"
           nextName="item.city"
           label={t('entry.organization')}
+          placeholder={t('entry.placeholders.organization')}
         />
-        <FormTextField name="item.city" label={t('entry.city')} isOptional />
+        <FormTextField
+          name="item.city"
+          label={t('entry.city')}
+          placeholder={t('entry.placeholders.city')}
+          isOptional
+        />
       </DividedCard>
       <DateFields section="experience" />
       <HighlightFields />
@@ -37,14 +48,25 @@ function EducationFields() {
   return (
     <>
       <DividedCard>
-        <FormTextField name="item.school" nextName="item.degree" label={t('entry.school')} />
+        <FormTextField
+          name="item.school"
+          nextName="item.degree"
+          label={t('entry.school')}
+          placeholder={t('entry.placeholders.school')}
+        />
         <FormTextField
           name="item.degree"
           nextName="item.field"
           label={t('entry.degree')}
+          placeholder={t('entry.placeholders.degree')}
           isOptional
         />
-        <FormTextField name="item.field" label={t('entry.fieldOfStudy')} isOptional />
+        <FormTextField
+          name="item.field"
+          label={t('entry.fieldOfStudy')}
+          placeholder={t('entry.placeholders.fieldOfStudy')}
+          isOptional
+        />
       </DividedCard>
       <DateFields section="education" />
     </>
@@ -69,16 +91,28 @@ function ProjectFields() {
   const { t } = useTranslation();
   return (
     <DividedCard>
-      <FormTextField name="item.name" nextName="item.description" label={t('entry.projectName')} />
+      <FormTextField
+        name="item.name"
+        nextName="item.description"
+        label={t('entry.projectName')}
+        placeholder={t('entry.placeholders.projectName')}
+      />
       <FormTextField
         name="item.description"
         label={t('entry.description')}
+        placeholder={t('entry.placeholders.description')}
         isOptional
         multiline
         autoCapitalize="sentences"
         maxCharacterCount={LIMITS.textLength.description}
       />
-      <FormTextField name="item.url" label={t('entry.url')} isOptional {...URL_INPUT_PROPS} />
+      <FormTextField
+        name="item.url"
+        label={t('entry.url')}
+        placeholder={t('entry.placeholders.projectUrl')}
+        isOptional
+        {...URL_INPUT_PROPS}
+      />
     </DividedCard>
   );
 }
@@ -89,7 +123,11 @@ function LanguageFields() {
   return (
     <>
       <Card>
-        <FormTextField name="item.language" label={t('entry.titles.languages')} />
+        <FormTextField
+          name="item.language"
+          label={t('entry.titles.languages')}
+          placeholder={t('entry.placeholders.language')}
+        />
       </Card>
       <ChoiceField name="item.level" label={t('entry.level')} options={levels} />
     </>
@@ -104,16 +142,19 @@ function ReferenceFields() {
         name="item.name"
         nextName="item.position"
         label={t('common.fields.fullName')}
+        placeholder={t('entry.placeholders.referenceName')}
       />
       <FormTextField
         name="item.position"
         nextName="item.contact"
         label={t('entry.position')}
+        placeholder={t('entry.placeholders.position')}
         isOptional
       />
       <FormTextField
         name="item.contact"
         label={t('entry.contact')}
+        placeholder={t('entry.placeholders.contact')}
         isOptional
         autoCapitalize="none"
         autoCorrect={false}
@@ -141,7 +182,7 @@ function LinkFields() {
         <FormTextField
           name="item.url"
           label={t('entry.url')}
-          placeholder={t('entry.urlExample')}
+          placeholder={t('entry.placeholders.linkUrl')}
           onChangeText={selectDetectedKind}
           {...URL_INPUT_PROPS}
         />
