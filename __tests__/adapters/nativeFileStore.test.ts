@@ -19,6 +19,14 @@ it('reads back every byte value that it wrote', async () => {
   expect(await files.readFile(PHOTO)).toEqual(ALL_BYTES);
 });
 
+it('replaces an existing file', async () => {
+  await files.writeFile(PHOTO, ALL_BYTES);
+
+  await files.writeFile(PHOTO, Uint8Array.of(7));
+
+  expect(await files.readFile(PHOTO)).toEqual(Uint8Array.of(7));
+});
+
 it('reads a missing file as null', async () => {
   expect(await files.readFile(PHOTO)).toBeNull();
 });
@@ -30,8 +38,10 @@ it('rejects when a file exists but cannot be read', async () => {
 });
 
 it('leaves no truncated file when a write fails', async () => {
-  await createContainerFile('Documents/sayfa/user/photos/a.jpg');
-  jest.spyOn(fs, 'writeFile').mockRejectedValue(new Error('No space left on device'));
+  jest.spyOn(fs, 'writeFile').mockImplementationOnce(async path => {
+    await fs.writeFile(path, 'truncated', 'utf8');
+    throw new Error('No space left on device');
+  });
 
   await expect(files.writeFile(PHOTO, ALL_BYTES)).rejects.toThrow('No space');
 

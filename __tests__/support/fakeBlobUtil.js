@@ -15,6 +15,10 @@ const fs = {
   ls: directoryPath => nodeFs.promises.readdir(directoryPath),
   readFile: (filePath, encoding) => nodeFs.promises.readFile(filePath, encoding),
   unlink: filePath => nodeFs.promises.rm(filePath, { recursive: true }),
+  async mv(sourcePath, destinationPath) {
+    nodeFs.copyFileSync(sourcePath, destinationPath, nodeFs.constants.COPYFILE_EXCL);
+    nodeFs.rmSync(sourcePath);
+  },
   async writeFile(filePath, data, encoding) {
     nodeFs.mkdirSync(path.dirname(filePath), { recursive: true });
     nodeFs.writeFileSync(filePath, data, encoding);

@@ -18,13 +18,12 @@ function getAbsolutePath({ root, path }: FileLocation): string {
 export const nativeFileStore: FileStore = {
   async writeFile(location, bytes) {
     const path = getAbsolutePath(location);
-    try {
-      await fs.writeFile(path, fromByteArray(bytes), 'base64');
-    } catch (error) {
-      // A full disk leaves a truncated file, which `hasFile` would report as present.
-      await removePath(path);
-      throw error;
-    }
+    // A kill or a full disk truncates only the temporary file, which the next write replaces.
+    const temporaryPath = `${path}.tmp`;
+    await fs.writeFile(temporaryPath, fromByteArray(bytes), 'base64');
+    // On iOS, `mv` rejects when the destination exists.
+    await removePath(path);
+    await fs.mv(temporaryPath, path);
   },
 
   async readFile(location) {
