@@ -12,3 +12,12 @@ jest.mock(
 // Reanimated creates its frame callback registry in a timer, which must fire before a test
 // switches to fake timers.
 beforeAll(() => new Promise(resolve => setTimeout(resolve, 0)));
+
+// The test renderer has no native views, so Reanimated and the bottom sheet warn for each list.
+const MISSING_NATIVE_VIEW = /animatedRef is not initialized|find the scrollable node handle id/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!MISSING_NATIVE_VIEW.test(message)) {
+    printWarning(message, ...details);
+  }
+};
