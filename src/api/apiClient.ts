@@ -3,7 +3,7 @@ import { z, type ZodType } from 'zod';
 import { zProblem, zSession, type Session } from '../generated';
 import { ApiError, getProblemCode } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The body of a 204. A captive portal's 200 page must not pass for a confirmation. */
 export const zEmptyBody = z.literal('');

@@ -5,7 +5,7 @@ import type { Problem, ProblemCode } from '../generated';
  * `invalidResponse`: the body is neither the expected one nor a problem document, as when a
  * gateway or a captive portal answers instead of the server.
  */
-export type ApiErrorKind = 'network' | 'timeout' | 'cancelled' | 'problem' | 'invalidResponse';
+type ApiErrorKind = 'network' | 'timeout' | 'cancelled' | 'problem' | 'invalidResponse';
 
 /** Carries no request or response body other than `problem`, so it holds no token. */
 export class ApiError extends Error {

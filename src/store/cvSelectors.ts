@@ -7,7 +7,7 @@ import type { RootState } from './types';
 
 export type { ChangedSection };
 
-export type SyncStatus = 'synced' | 'pending' | 'conflict' | 'refused';
+type SyncStatus = 'synced' | 'pending' | 'conflict' | 'refused';
 
 export interface CvConflict {
   cvId: string;

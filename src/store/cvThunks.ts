@@ -16,7 +16,7 @@ import {
 import { refreshCvs, requestSync } from './syncThunks';
 import type { AppThunk } from './types';
 
-export type SaveResult = 'saved' | 'storageFailed' | 'limitReached' | 'photoMissing';
+type SaveResult = 'saved' | 'storageFailed' | 'limitReached' | 'photoMissing';
 export type ConflictChoice = 'mine' | 'theirs';
 
 export function openCv(cvId: string): AppThunk {

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { userLoaded } from './userActions';
 
-export type SessionNotice = 'accountDeleted' | 'sessionExpired';
+type SessionNotice = 'accountDeleted' | 'sessionExpired';
 
 interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';
@@ -24,9 +24,6 @@ const sessionSlice = createSlice({
       session.status = 'signedOut';
       session.notice = notice;
     },
-    noticeDismissed(session) {
-      session.notice = null;
-    },
   },
   extraReducers: builder =>
     builder.addCase(userLoaded, (session, { payload }) => {
@@ -40,5 +37,5 @@ const sessionSlice = createSlice({
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { sessionStarted, sessionEnded, noticeDismissed } = sessionSlice.actions;
+export const { sessionStarted, sessionEnded } = sessionSlice.actions;
 export const { selectSessionStatus, selectUserId, selectSessionNotice } = sessionSlice.selectors;
