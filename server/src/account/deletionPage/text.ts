@@ -8,10 +8,11 @@ const ENGLISH_TEXT = {
   languageName: 'English',
   signInTitle: 'Delete your account',
   signInLead: 'Sign in as you do in the app. You will confirm before anything is erased.',
+  erasedHeading: 'What is erased',
   allCvs: 'All your CVs',
   allPhotos: 'All your photos',
-  history: 'Your sign-in and usage history',
-  keptRecord: 'We keep only a record of the deletion: a random number and the date.',
+  history: 'Sign-in, settings and usage history',
+  keptRecord: 'We keep one record as proof: a random ID and the date of deletion.',
   continueWith: { platform: 'Continue with Apple', google: 'Continue with Google' },
   notices: {
     sign_in_failed: 'We couldn’t sign you in. Please try again.',
@@ -44,11 +45,12 @@ export const DELETION_TEXT: Record<Language, typeof ENGLISH_TEXT> = {
     signInTitle: 'Hesabınızı silin',
     signInLead:
       'Uygulamada kullandığınız hesapla giriş yapın. Siz onaylamadan hiçbir şey silinmez.',
+    erasedHeading: 'Silinecekler',
     allCvs: 'Tüm CV’leriniz',
     allPhotos: 'Tüm fotoğraflarınız',
-    history: 'Giriş ve kullanım geçmişiniz',
-    keptRecord: 'Yalnızca silme işleminin kaydını saklarız: rastgele bir numara ve tarih.',
-    continueWith: { platform: 'Apple ile devam edin', google: 'Google ile devam edin' },
+    history: 'Giriş, ayarlar ve kullanım geçmişi',
+    keptRecord: 'Kanıt olarak tek bir kayıt tutarız: rastgele bir numara ve silme tarihi.',
+    continueWith: { platform: 'Apple ile devam et', google: 'Google ile devam et' },
     notices: {
       sign_in_failed: 'Giriş yapılamadı. Lütfen yeniden deneyin.',
       no_account:

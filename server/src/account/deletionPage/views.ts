@@ -37,6 +37,7 @@ export function renderSignInPage(language: Language, notice: Notice | undefined)
     headerLink: renderLanguageLink(language),
     content: `<p class="lead">${text.signInLead}</p>
 ${notice ? `<p class="banner error" role="alert">${text.notices[notice]}</p>` : ''}
+<h2>${text.erasedHeading}</h2>
 ${renderErasedData(language, text.allCvs, text.allPhotos)}
 <p class="note">${text.keptRecord}</p>
 <a class="button primary" href="${signInUrl}platform">${text.continueWith.platform}</a>
@@ -78,6 +79,8 @@ export function renderDeletedPage(language: Language): string {
   return renderPage({
     language,
     title: text.deletedTitle,
-    content: `<p class="lead">${text.deletedLead}</p>\n<p class="note">${text.keptRecord}</p>`,
+    content: `<div class="success">${renderIcon('check')}</div>
+<p class="lead">${text.deletedLead}</p>
+<p class="note">${text.keptRecord}</p>`,
   });
 }
