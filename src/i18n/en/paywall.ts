@@ -18,7 +18,7 @@ export const paywall = {
     },
     upgrade: {
       title: 'Get more with Sayfa Pro',
-      message: 'Every template, and much more help each day.',
+      message: 'Every template, and more help each day.',
     },
   },
   expiredOn: 'Your subscription ended on {{date}}.',
@@ -39,8 +39,8 @@ export const paywall = {
     cancelAnyTime: 'Cancel any time',
   },
   renewalTerms: {
-    monthly: 'Renews at {{price}} a month until you cancel it in your store account.',
-    yearly: 'Renews at {{price}} a year until you cancel it in your store account.',
+    monthly: 'Renews monthly until you cancel in the store.',
+    yearly: 'Renews yearly until you cancel in the store.',
   },
   buy: {
     monthly: 'Buy monthly · {{price}}',
@@ -49,7 +49,7 @@ export const paywall = {
   subscribe: 'Subscribe',
   purchasing: 'Completing your purchase…',
   restore: 'Restore purchase',
-  restoring: 'Looking for your purchase…',
+  freeTemplates: 'Free templates',
   activate: 'Activate Pro',
   activating: 'Activating Pro…',
   chooseFreeTemplate: 'Choose a free template',

@@ -20,7 +20,7 @@ export const paywall: typeof english = {
     },
     upgrade: {
       title: 'Sayfa Pro ile daha fazlası',
-      message: 'Tüm şablonlar ve her gün çok daha fazla hak.',
+      message: 'Tüm şablonlar, daha çok günlük hak.',
     },
   },
   expiredOn: 'Aboneliğiniz {{date}} tarihinde sona erdi.',
@@ -41,8 +41,8 @@ export const paywall: typeof english = {
     cancelAnyTime: 'Taahhüt yok',
   },
   renewalTerms: {
-    monthly: 'Mağaza hesabınızdan iptal edene kadar her ay {{price}} karşılığında yenilenir.',
-    yearly: 'Mağaza hesabınızdan iptal edene kadar her yıl {{price}} karşılığında yenilenir.',
+    monthly: 'Mağazadan iptal edene kadar her ay yenilenir.',
+    yearly: 'Mağazadan iptal edene kadar her yıl yenilenir.',
   },
   buy: {
     monthly: 'Aylık abone ol · {{price}}',
@@ -50,12 +50,12 @@ export const paywall: typeof english = {
   },
   subscribe: 'Abone ol',
   purchasing: 'İşlem tamamlanıyor…',
-  restore: 'Satın alımı geri yükle',
-  restoring: 'Satın alımınız aranıyor…',
+  restore: 'Geri yükle',
+  freeTemplates: 'Ücretsiz şablonlar',
   activate: "Pro'yu etkinleştir",
   activating: 'Pro etkinleştiriliyor…',
   chooseFreeTemplate: 'Ücretsiz bir şablon seç',
-  offline: 'Çevrimdışısınız. Satın almak veya geri yüklemek için internete bağlanın.',
+  offline: 'Abone olmak veya geri yüklemek için internete bağlanın.',
   plansFailed: 'Fiyatlar yüklenemedi.',
   outcomes: {
     cancelled: 'İşlem iptal edildi. Sizden ücret alınmadı.',
@@ -63,8 +63,7 @@ export const paywall: typeof english = {
     restoreFailed: 'Mağazaya ulaşılamadı. Tekrar deneyin.',
     nothingToRestore: 'Bu mağaza hesabında geri yüklenecek bir satın alım yok.',
     expired: 'Önceki aboneliğiniz sona ermiş. Yeniden başlamak için bir plan seçin.',
-    unconfirmed:
-      'Ödemeniz alındı ancak Pro henüz etkinleşmedi. Satın alımınız güvende; yeniden ödeme yapmayacaksınız.',
+    unconfirmed: 'Ödemeniz alındı ancak Pro henüz etkinleşmedi. Yeniden ödeme yapmanız gerekmez.',
     unreachable: 'Önceki satın alımınız kontrol edilemedi. Birazdan tekrar deneyin.',
     inUse: 'Bu satın alım başka bir Sayfa hesabına ait. Kullanmak için o hesapla giriş yapın.',
     invalid:

@@ -9,7 +9,7 @@ export const preview: typeof english = {
   share: "PDF'yi paylaş",
   save: "Dosyalar'a kaydet",
   saved: 'PDF kaydedildi',
-  proNotice: 'Denemek ücretsiz, paylaşmak Pro ile.',
+  proNotice: 'Paylaşmak için Pro gerekir.',
   renderFailed: {
     title: 'Önizleme gösterilemedi',
     message: "CV'niz güvende. Telefonunuzda boş alan olduğundan emin olup tekrar deneyin.",
@@ -39,7 +39,7 @@ export const preview: typeof english = {
   unsupportedCharacters: {
     notice: "Şu karakterler PDF'de yer almayacak: {{characters}}",
     title: 'Bazı karakterler yer almayacak',
-    message: "PDF'nin yazı tiplerinde şunlar yok:\n{{characters}}",
+    message: 'Yazı tiplerinde şunlar yok:\n{{characters}}',
     action: 'Yine de devam et',
     truncated: '{{characters}} ve {{count}} karakter daha',
   },

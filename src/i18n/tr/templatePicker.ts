@@ -5,7 +5,7 @@ export const templatePicker: typeof english = {
   filterLabel: 'Gösterilen şablonlar',
   filters: { all: 'Tümü', free: 'Ücretsiz', pro: 'Pro' },
   preview: '{{template}} ile önizle',
-  sampleContent: "Siz doldurana kadar sayfalarda örnek metin görünür. Bu metin CV'nize eklenmez.",
+  sampleContent: "Şimdilik örnek metin görünüyor. Bu metin CV'nize eklenmez.",
   descriptions: {
     modern: 'Yalın, iki sütunlu',
     classic: 'Geleneksel, derli toplu',

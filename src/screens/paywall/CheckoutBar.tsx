@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Plan } from '../../adapters/billing/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -7,7 +8,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import type { BillingOutcome } from '../../store/billingThunks';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
-import type { Tone } from '../../theme';
+import { SPACING, type Tone } from '../../theme';
 import { formatPrice } from './prices';
 import type { Checkout } from './useCheckout';
 
@@ -33,9 +34,11 @@ interface CheckoutBarProps {
   /** `undefined` until the plans have loaded. */
   plan: Plan | undefined;
   checkout: Checkout;
+  /** Given when the Paywall opened for a premium template. */
+  onChooseFreeTemplate?: () => void;
 }
 
-export function CheckoutBar({ plan, checkout }: CheckoutBarProps) {
+export function CheckoutBar({ plan, checkout, onChooseFreeTemplate }: CheckoutBarProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOnline = useAppSelector(selectIsOnline);
@@ -78,16 +81,34 @@ export function CheckoutBar({ plan, checkout }: CheckoutBarProps) {
             isDisabled={plan === undefined || isActionDisabled('purchase')}
             onPress={() => plan && checkout.purchase(plan)}
           />
-          <Button
-            label={t(pendingAction === 'restore' ? 'paywall.restoring' : 'paywall.restore')}
-            variant="plain"
-            isCompact
-            isLoading={pendingAction === 'restore'}
-            isDisabled={isActionDisabled('restore')}
-            onPress={checkout.restore}
-          />
+          <View style={styles.links}>
+            <Button
+              label={t('paywall.restore')}
+              variant="plain"
+              isCompact
+              isLoading={pendingAction === 'restore'}
+              isDisabled={isActionDisabled('restore')}
+              onPress={checkout.restore}
+              style={styles.link}
+            />
+            {onChooseFreeTemplate && (
+              <Button
+                label={t('paywall.freeTemplates')}
+                variant="plain"
+                isCompact
+                isDisabled={pendingAction !== null}
+                onPress={onChooseFreeTemplate}
+                style={styles.link}
+              />
+            )}
+          </View>
         </>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  link: { flexShrink: 1, paddingHorizontal: SPACING.xs },
+});

@@ -5,9 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Plan } from '../../adapters/billing/types';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useLanguage } from '../../hooks/useLanguage';
 import type { PaywallReason } from '../../navigation/types';
 import { selectAccount } from '../../store/accountSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -18,7 +16,6 @@ import { PaywallFan } from './PaywallFan';
 import { PaywallLayout } from './PaywallLayout';
 import { PlanComparison } from './PlanComparison';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
-import { formatPrice } from './prices';
 import { useCheckout } from './useCheckout';
 import type { PlanOffer } from './usePlans';
 import { useReasonText } from './useReasonText';
@@ -26,7 +23,9 @@ import { useReasonText } from './useReasonText';
 /** Below this usable height the text is set smaller, so that the plans show without scrolling. */
 const COMPACT_HEIGHT = 680;
 /** What everything but the illustration needs at the default text size. */
-const RESERVED_HEIGHT = { compact: 490, regular: 590 };
+const RESERVED_HEIGHT = { compact: 490, regular: 570 };
+/** Held while the plans load, so that nothing moves when they arrive. */
+const PLANS_MIN_HEIGHT = 126;
 const FAN_HEIGHT = { min: 56, max: 280 };
 
 interface OfferViewProps {
@@ -37,7 +36,6 @@ interface OfferViewProps {
 
 export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { title, message } = useReasonText(reason);
   const allowances = useAppSelector(state => selectAccount(state)?.allowances);
   const isOnline = useAppSelector(selectIsOnline);
@@ -50,7 +48,15 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
   const spareHeight = usableHeight - RESERVED_HEIGHT[isCompact ? 'compact' : 'regular'];
 
   return (
-    <PaywallLayout footer={<CheckoutBar plan={plan} checkout={checkout} />}>
+    <PaywallLayout
+      footer={
+        <CheckoutBar
+          plan={plan}
+          checkout={checkout}
+          onChooseFreeTemplate={reason === 'template' ? onChooseFreeTemplate : undefined}
+        />
+      }
+    >
       <PaywallFan
         tier="pro"
         height={Math.min(Math.max(spareHeight, FAN_HEIGHT.min), FAN_HEIGHT.max)}
@@ -64,42 +70,35 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
         </AppText>
       </View>
       {allowances && <PlanComparison allowances={allowances} isCompact={isCompact} />}
-      {offer.status === 'loading' && <PlanPickerSkeleton />}
-      {offer.status === 'failed' && isOnline && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={t('paywall.plansFailed')}
-          action={{ label: t('common.retry'), onPress: offer.retry }}
-        />
-      )}
-      {plan && (
-        <>
-          <PlanPicker
-            plans={offer.plans}
-            selectedPlan={plan}
-            isDisabled={checkout.pendingAction !== null}
-            onSelect={setChosenPlan}
+      <View style={styles.plans}>
+        {offer.status === 'loading' && <PlanPickerSkeleton />}
+        {offer.status === 'failed' && isOnline && (
+          <Banner
+            tone="danger"
+            icon="alert-circle-outline"
+            message={t('paywall.plansFailed')}
+            action={{ label: t('common.retry'), onPress: offer.retry }}
           />
-          <AppText variant="caption" color="mutedText" align="center">
-            {t(`paywall.renewalTerms.${plan.period}`, { price: formatPrice(plan, language) })}
-          </AppText>
-        </>
-      )}
-      {reason === 'template' && (
-        <Button
-          label={t('paywall.chooseFreeTemplate')}
-          variant="secondary"
-          isCompact
-          onPress={onChooseFreeTemplate}
-          style={styles.freeTemplateButton}
-        />
-      )}
+        )}
+        {plan && (
+          <>
+            <PlanPicker
+              plans={offer.plans}
+              selectedPlan={plan}
+              isDisabled={checkout.pendingAction !== null || checkout.outcome === 'unconfirmed'}
+              onSelect={setChosenPlan}
+            />
+            <AppText variant="caption" color="mutedText" align="center">
+              {t(`paywall.renewalTerms.${plan.period}`)}
+            </AppText>
+          </>
+        )}
+      </View>
     </PaywallLayout>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
-  freeTemplateButton: { alignSelf: 'center' },
+  plans: { minHeight: PLANS_MIN_HEIGHT, gap: SPACING.sm },
 });

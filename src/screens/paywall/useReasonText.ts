@@ -18,8 +18,8 @@ interface ReasonText {
   noStoreMessage: string;
 }
 
-function joinSentences(...sentences: (string | null)[]): string {
-  return sentences.filter(Boolean).join(' ');
+function joinLines(...lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
 }
 
 /** Words why the Paywall opened. */
@@ -39,17 +39,17 @@ export function useReasonText(reason: PaywallReason): ReasonText {
   const cause = t(`paywall.reasons.${reason}.message`, values);
 
   if (reason === 'assistant' || reason === 'import') {
-    const message = joinSentences(cause, usage && getResetMessage(usage.resetsAt));
+    const message = joinLines(cause, usage && getResetMessage(usage.resetsAt));
     return {
       title,
       message,
-      noStoreMessage: joinSentences(t('paywall.noStore.allowance'), message),
+      noStoreMessage: joinLines(t('paywall.noStore.allowance'), message),
     };
   }
   const expiry = expiredAt && t('paywall.expiredOn', { date: formatDate(expiredAt, language) });
   return {
     title,
-    message: joinSentences(cause, expiry),
+    message: joinLines(cause, expiry),
     noStoreMessage: t(`paywall.noStore.${reason}`, values),
   };
 }

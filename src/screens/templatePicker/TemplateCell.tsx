@@ -21,7 +21,7 @@ import {
 
 const RING = { width: 2.5, offset: 5 };
 const CAPTION_MIN_HEIGHT = 24;
-const CHECK_SIZE = 28;
+const CHECK_SIZE = 32;
 
 interface TemplateCellProps {
   templateId: TemplateId;
@@ -109,10 +109,11 @@ function createStyles(colors: Colors) {
       height: CHECK_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
-      margin: SPACING.sm,
+      margin: -SPACING.sm,
       borderRadius: RADIUS.pill,
+      borderWidth: RING.width,
+      borderColor: colors.canvas,
       backgroundColor: colors.primary,
-      boxShadow: SHADOW.floating,
     },
     caption: {
       minHeight: CAPTION_MIN_HEIGHT,

@@ -49,7 +49,8 @@ export function TemplateGrid({ listedIds, selectedId, onSelect }: TemplateGridPr
   const drawnIds = useDrawnTemplateIds(listedIds, selectedId);
 
   const scrollRef = useRef<ScrollView>(null);
-  const [initialId] = useState(selectedId);
+  // The notice about sample text must be seen, so the grid then opens at its top.
+  const [initialId] = useState(hasSampleContent ? null : selectedId);
   const hasScrolled = useRef(false);
 
   const scrollToInitialCell = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
