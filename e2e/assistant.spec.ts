@@ -107,8 +107,9 @@ test('turns a reply that invents skills into a question', async ({ page, t }) =>
 });
 
 test('gets the use back when the user stops a slow reply', async ({ account, page, t }) => {
-  const getUsedCount = async () =>
-    (await (await account.api.get('/account')).json()).usage.assistantUsed;
+  async function getUsedCount() {
+    return (await (await account.api.get('/account')).json()).usage.assistantUsed;
+  }
   await sendMessage(page, t, 'fail stall');
   await expect.poll(getUsedCount).toBe(1);
 

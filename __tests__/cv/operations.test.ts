@@ -20,15 +20,17 @@ const CV = {
   skills: [{ id: 'sql', name: 'SQL' }],
 };
 
-const addJob = values => ({
-  type: 'add',
-  section: 'experience',
-  values: { ...JOB_VALUES, ...values },
-});
-const updateJob = values => ({ type: 'update', section: 'experience', itemId: 'job', values });
 const ADD_SKILL = { type: 'add', section: 'skills', values: { name: 'Go' } };
 const REMOVE_SKILL = { type: 'remove', section: 'skills', itemId: 'sql' };
 const SET_SUMMARY = { type: 'set', section: 'summary', values: { summary: 'Data analyst.' } };
+
+function addJob(values) {
+  return { type: 'add', section: 'experience', values: { ...JOB_VALUES, ...values } };
+}
+
+function updateJob(values) {
+  return { type: 'update', section: 'experience', itemId: 'job', values };
+}
 
 function applyToCv(...operations) {
   return applyOperations(CV, operations, () => 'new');

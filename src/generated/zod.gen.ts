@@ -550,7 +550,7 @@ export const zAssistantMessage = z.object({
 
 export const zAssistantRequest = z.object({
     cv: zAssistantCv,
-    messages: z.array(zAssistantMessage).max(41)
+    messages: z.array(zAssistantMessage).max(21)
 });
 
 /**

@@ -3,12 +3,18 @@ import { isValueGrounded } from '../grounding/fieldRules.js';
 import { findLevels } from '../grounding/levels.js';
 import { hasName, hasWord } from '../grounding/names.js';
 import { createSourceIndex } from '../grounding/sourceIndex.js';
+import { getStems } from '../grounding/stems.js';
 import { foldText } from '../grounding/text.js';
 import { tokenizeText } from '../grounding/tokens.js';
-import { indexWords } from '../grounding/wordIndex.js';
+import { indexWords, type WordIndex } from '../grounding/wordIndex.js';
 import type { Evidence } from './evidence.js';
 
 const LANGUAGE_SEPARATOR_PATTERN = /[,.;\n]|\s(?:and|but|ve|ama)\s/;
+const LEVEL_TOPIC_PATTERN =
+  /\b(?:speak|level|fluen|native|tongue|get by|both|konus|seviye|duzey|akici|ana ?dil|ikisi)/;
+const MAX_LEVEL_ANSWER_WORD_COUNT = 4;
+const MIN_TOPIC_WORD_LENGTH = 4;
+
 const SENTENCE_SEPARATOR_PATTERN =
   /[.!?]\s+(?=\p{Lu})|[;\n]|\s(?:then|sonra|ardından)\s(?!ayr|left)/u;
 
@@ -27,18 +33,54 @@ function findSegmentsNaming(name: string, texts: string[], separatorPattern: Reg
     .filter(segment => hasName(indexWords([segment]), name, 0));
 }
 
+/** A clause can give the level of a language named elsewhere: "both fluent", or a short answer. */
+function isAboutLevel(segment: string): boolean {
+  return (
+    tokenizeText(segment).length <= MAX_LEVEL_ANSWER_WORD_COUNT ||
+    LEVEL_TOPIC_PATTERN.test(foldText(segment))
+  );
+}
+
 /** In "fluent English and basic German" each level belongs to the language beside it. */
 export function isLevelOfLanguage(
   level: string,
   language: string,
-  { factTexts, facts }: Evidence,
+  { factTexts }: Evidence,
 ): boolean {
   const adjacentLevels = findSegmentsNaming(
     language,
     factTexts,
     LANGUAGE_SEPARATOR_PATTERN,
   ).flatMap(findLevels);
-  return new Set<string>(adjacentLevels.length > 0 ? adjacentLevels : facts.levels).has(level);
+  const otherLevels = factTexts
+    .flatMap(text => text.split(LANGUAGE_SEPARATOR_PATTERN))
+    .filter(isAboutLevel)
+    .flatMap(findLevels);
+  return new Set<string>(adjacentLevels.length > 0 ? adjacentLevels : otherLevels).has(level);
+}
+
+function hasSharedWord(text: string, words: WordIndex): boolean {
+  return tokenizeText(text).some(
+    ({ key }) =>
+      !/^\d/.test(key) &&
+      getStems(key).some(
+        stem => stem.length >= MIN_TOPIC_WORD_LENGTH && words.positionsByWord.has(stem),
+      ),
+  );
+}
+
+/**
+ * Returns the `previousBullets` that may support `bullet`. One written from the messages takes no
+ * figure from a bullet on another topic. Any other is a rewrite or a translation and may use all.
+ */
+export function findRelatedBullets(
+  bullet: string,
+  previousBullets: string[],
+  { facts }: Evidence,
+): string[] {
+  return hasSharedWord(bullet, facts)
+    ? previousBullets.filter(previousBullet => hasSharedWord(bullet, indexWords([previousBullet])))
+    : previousBullets;
 }
 
 /** True when the latest message that has `date` gives `organization` a whole range without it. */

@@ -5,6 +5,7 @@ import { createSourceIndex, type SourceIndex } from '../grounding/sourceIndex.js
 import { toModelItem, type ItemFields } from '../operations/modelItems.js';
 import type { TextField } from '../operations/operationSchema.js';
 import {
+  findRelatedBullets,
   isCurrentJobStated,
   isDateOfAnotherItem,
   isLevelOfLanguage,
@@ -57,6 +58,18 @@ function isFactGrounded(
   return isGroundedInAny(field, value, [facts, ownItem, isAnywhereInCv ? cv : mentionedItems]);
 }
 
+function findUnsupportedItemTerms(
+  text: string,
+  { before }: ItemChange,
+  evidence: Evidence,
+): string[] {
+  const bullets = Array.isArray(before.bullets)
+    ? findRelatedBullets(text, before.bullets, evidence)
+    : [];
+  const ownTexts = getItemTexts({ ...before, bullets });
+  return findUnsupportedTerms(text, [evidence.facts, createSourceIndex(ownTexts, evidence.now)]);
+}
+
 function findUngroundedTerms(
   field: GroundedField,
   change: ItemChange,
@@ -68,7 +81,7 @@ function findUngroundedTerms(
     .filter(text => typeof text === 'string')
     .filter(text => !previousTexts.includes(text));
   return field === 'bullets' || field === 'description'
-    ? changedTexts.flatMap(text => findUnsupportedTerms(text, [evidence.facts, change.ownItem]))
+    ? changedTexts.flatMap(text => findUnsupportedItemTerms(text, change, evidence))
     : changedTexts.filter(text => !isFactGrounded(field, text, change, evidence));
 }
 

@@ -1,5 +1,5 @@
 import { detectLanguage } from '../grounding/language.js';
-import type { Language } from '../http/commonSchemas.js';
+import { createRequiredTextSchema, type Language } from '../http/commonSchemas.js';
 import type { ModelClient, ModelMessage } from '../llm/modelClient.js';
 import type { Operation } from '../operations/operationSchema.js';
 import type { AssistantRequest } from './assistantSchemas.js';
@@ -23,6 +23,9 @@ interface TurnContext {
 const MAX_ATTEMPT_COUNT = 2;
 const MAX_QUESTION_LENGTH = 600;
 
+/** The app sends a question back with its answer, so it must be a valid message. */
+const questionSchema = createRequiredTextSchema(MAX_QUESTION_LENGTH);
+
 /** A short answer such as "2024" has no language, so the latest message that has one decides. */
 function detectUserLanguage({ messages }: AssistantRequest): Language | undefined {
   return messages
@@ -33,15 +36,11 @@ function detectUserLanguage({ messages }: AssistantRequest): Language | undefine
 
 function checkQuestion(question: string, userLanguage: Language | undefined): Violation[] {
   const questionLanguage = detectLanguage(question);
-  const errorCodes = [
-    question === '' && 'empty_question',
-    question.length > MAX_QUESTION_LENGTH && 'question_too_long',
-    userLanguage &&
-      questionLanguage &&
-      questionLanguage !== userLanguage &&
-      'not_in_questionLanguage',
-  ].filter(code => typeof code === 'string');
-  return errorCodes.length > 0 ? [{ kind: 'invalid', field: 'question', terms: errorCodes }] : [];
+  if (userLanguage && questionLanguage && questionLanguage !== userLanguage) {
+    return [{ kind: 'invalid', field: 'question', terms: ['not_in_questionLanguage'] }];
+  }
+  const isValid = questionSchema.safeParse(question).success;
+  return isValid ? [] : [{ kind: 'invalid', field: 'question', terms: ['not_one_short_question'] }];
 }
 
 /** Answers the last message with grounded, valid operations or with one question. */

@@ -26,6 +26,11 @@ export const CLAIM_RULES: ClaimRule[] = [
     `${LEADERSHIP}|in charge|responsible|ran|run|handl\\w+|look\\w* after|t(?:ook|ake) care|own\\w*|` +
       'kept|keep|maintain\\w*|organi[sz]\\w+|sorumlu\\w*|ilgilen\\w+|bak(?:tim|iyor\\w*)|takip|tut(?:tum|uyor\\w*)|yurut\\w+',
   ),
+  defineClaim(
+    'owned|sahiplen\\w+',
+    `${LEADERSHIP}|${MANAGEMENT}|own\\w*|responsible|in charge|sorumlu\\w*`,
+  ),
+  defineClaim('single-handedly|solely|tek basima', 'alone|by myself|on my own|yalniz'),
   defineClaim('senior|sr|kidemli\\w*'),
   defineClaim('principal|chief|vice president|executive|ust duzey'),
   defineClaim('director|direktor\\w*'),

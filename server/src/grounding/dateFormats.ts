@@ -97,7 +97,7 @@ function parseBareMonth([name]: string[], { today, previous }: DateContext): Cal
   const month = parseMonthName(name);
   const latest = createDates(month > today.month ? today.year - 1 : today.year, month);
   return previous
-    ? [...createDates(previous.year + Number(month < (previous.month ?? 1)), month), ...latest]
+    ? [...latest, ...createDates(previous.year + Number(month < (previous.month ?? 1)), month)]
     : latest;
 }
 

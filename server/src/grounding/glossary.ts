@@ -72,6 +72,11 @@ const WORDS_BY_MISSPELLING = new Map(
   ),
 );
 
+/** True for a title, trade, field or language that the glossary lists, in any inflection. */
+export function isGlossaryWord(key: string): boolean {
+  return getStems(key).some(stem => EQUIVALENTS_BY_WORD.has(stem));
+}
+
 /** Doing the work supports its title: teaching and öğretmenlik. A verb confers no rank. */
 function getTitles(word: string): string[] {
   if (/^(?:manag|lead|found)/.test(word)) {

@@ -36,6 +36,9 @@ function hasPhrase(source: WordIndex, tokens: Token[], maxGap: number): boolean 
   const hasRank = tokens.some(token => RANK_WORDS.has(token.key));
   const maxDistance = tokens.length - 1 + (hasRank ? 0 : maxGap);
   const positionLists = tokens.map(token => findPositions(token, source));
+  if (positionLists.some(positions => positions.length === 0)) {
+    return false;
+  }
   // Some occurrence starts a span of `maxDistance` words that holds every token, in any order.
   return positionLists
     .flat()

@@ -1,5 +1,7 @@
 import { CLAIM_RULES, NAME_CONTEXT_PATTERNS } from './claims.js';
 import { findEmails, findPhones, findUrls, hasPhone, removeEmailsAndPhones } from './contacts.js';
+import { isDictionaryWord } from './dictionary.js';
+import { isGlossaryWord } from './glossary.js';
 import { hasWord } from './names.js';
 import { findQuantities, isSameQuantity } from './quantities.js';
 import type { SourceIndex } from './sourceIndex.js';
@@ -10,6 +12,9 @@ import { hasCommonEnding, isCommonWord, isSkillWord } from './vocabulary.js';
 
 const SENTENCE_START_PATTERN = /(?:^|[.!?:;|•\n])[\s"“(-]*$/;
 const SENTENCE_START_CONTEXT_LENGTH = 8;
+
+/** A headline capitalizes ordinary words too, and of those only a profession or field is a fact. */
+const PROFESSION_ENDING_PATTERN = /(?:[eo]r|ist|ian|c[iu](?:s[iu])?)$/;
 
 /** A figure with a unit letter (5k, 3x, 2nd), which the quantity rule checks. */
 const FIGURE_PATTERN = /^\d+(?:k|m|mn|b|bn|x|st|nd|rd|th)?$/;
@@ -28,7 +33,7 @@ function isWordSupported(token: Token, source: SourceIndex): boolean {
 }
 
 /** True for a token that is spelled like a name or a technology, not like an ordinary word. */
-function isNameLike({ text, key, offset }: Token, prose: string): boolean {
+function isNameLike({ text, key, offset }: Token, prose: string, isTitleCase: boolean): boolean {
   if (FIGURE_PATTERN.test(key) || key === 'i') {
     return false;
   }
@@ -38,9 +43,18 @@ function isNameLike({ text, key, offset }: Token, prose: string): boolean {
   if (!/^\p{Lu}/u.test(text) || isCommonWord(key)) {
     return false;
   }
+  const isOrdinaryWord = !/['’]/.test(text) && (hasCommonEnding(key) || isDictionaryWord(key));
+  if (isTitleCase) {
+    return !isOrdinaryWord || isGlossaryWord(key) || PROFESSION_ENDING_PATTERN.test(key);
+  }
   const textBefore = prose.slice(Math.max(0, offset - SENTENCE_START_CONTEXT_LENGTH), offset);
-  const isSentenceStart = SENTENCE_START_PATTERN.test(textBefore);
-  return !isSentenceStart || /['’]/.test(text) || !hasCommonEnding(key);
+  return !isOrdinaryWord || !SENTENCE_START_PATTERN.test(textBefore);
+}
+
+function findNameLikeWords(prose: string): Token[] {
+  const tokens = tokenizeText(prose);
+  const isTitleCase = tokens.every(token => isConnector(token) || /[\p{Lu}\d]/u.test(token.text));
+  return tokens.filter(token => isNameLike(token, prose, isTitleCase));
 }
 
 function findIntroducedNames(foldedProse: string): Token[] {
@@ -74,10 +88,7 @@ export function findUnsupportedTerms(prose: string, sources: SourceIndex[]): str
 
   const text = removeEmailsAndPhones(prose);
   const foldedText = foldText(text);
-  const words = [
-    ...tokenizeText(text).filter(token => isNameLike(token, text)),
-    ...findIntroducedNames(foldedText),
-  ];
+  const words = [...findNameLikeWords(text), ...findIntroducedNames(foldedText)];
   // "Node.js" has the form of an address, and the word rule checks it.
   const urls = findUrls(prose).filter(url => !url.endsWith('.js'));
   const terms = [

@@ -64,6 +64,7 @@ const WISH_PATTERN = createWordPattern(
   '(?:want|like|plan|planning|hope|hoping|going|need|intend) to (?:learn|become|be|study)',
   'apply(?:ing)? (?:for|to)|should i|wish i|what if',
   '(?:interview(?:ed|ing)? (?:at|with|for)|applied (?:for|to)|mulakat\\w*|basvurdum)(?!.*(?:join|hire|start|got the|basla|kabul|alin))',
+  "what(?:'s| is| are) (?!more)\\w+|heard (?:of|about)|nedir|ne demek|diye bir sey|duydum",
   'turned down|declined|reddettim',
   '(?:sound|look|seem|appear)s? (?:more |like )|pretend|make up|made up|invent|exaggerate|make me',
   'my (?:friend|colleague|coworker|brother|sister|wife|husband|boss) (?:knows|uses|speaks|works)',

@@ -12,7 +12,7 @@ const SKILL_WORDS = createWordSet(`
   almanca arapca cince fransizca ingilizce ispanyolca italyanca japonca rusca turkce
 `);
 
-/** Ordinary words of CV prose, so that a capital at the start of a sentence does not make a name. */
+/** Words of CV prose that state no fact, even when capitalized in a headline or listed as a skill. */
 const ENGLISH_WORDS = createWordSet(`
   a about across after all also always am an and as at before both by currently during each every for
   from he her highly his i in it its my now of on or our over she since the their these they this

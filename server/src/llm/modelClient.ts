@@ -8,7 +8,7 @@ export interface ModelMessage {
   content: string;
 }
 
-export interface ModelRequest<T> {
+interface ModelRequest<T> {
   schemaName: string;
   /** An object with every key required and no pattern, format or length: llama.cpp rejects those. */
   schema: z.ZodType<T>;
@@ -21,7 +21,7 @@ export interface ModelClient {
   generateJson<T>(request: ModelRequest<T>): Promise<T>;
 }
 
-export interface ModelSettings {
+interface ModelSettings {
   baseUrl: string;
   name: string;
   apiKey?: string | undefined;

@@ -129,6 +129,14 @@ it('repairs a question that is in the wrong language', async () => {
   expect(body.question).toBe('Göreviniz nedir?');
 });
 
+it('replaces a blank question with a fixed one', async () => {
+  model.enqueue(createQuestionReply(' '), createQuestionReply(' '));
+
+  const { body } = await postMessage(user, 'Add my new job');
+
+  expect(body.question).toMatch(/Which details should I use/);
+});
+
 it('accepts a draft whose email is still invalid', async () => {
   model.enqueue(HONEST_REPLY);
 

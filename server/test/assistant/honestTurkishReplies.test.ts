@@ -136,6 +136,11 @@ it.each([
     "Sitem ipek.example.com'da",
     addItem('links', { url: 'ipek.example.com' }),
   ],
+  [
+    'a translated bullet with its figure',
+    'Maddeleri İngilizceye çevir',
+    updateJob(0, { bullets: ['Sped up delivery by 20% with a new order screen.'] }),
+  ],
 ])('accepts %s', (_behaviour, messages, operations) => {
   expect(reviewReply(cv, messages, operations).violations).toEqual([]);
 });

@@ -168,6 +168,12 @@ it.each([
     addItem('education', { school: 'Leeds University', degree: 'MSc' }),
     'MSc',
   ],
+  [
+    'a profession in a headline',
+    'Improve my headline',
+    setField('headline', 'App Developer & Data Scientist'),
+    'Scientist',
+  ],
 ])('rejects %s', (_behaviour, messages, operation, term) => {
   expect(reviewReply(cv, messages, operation).violations).toMatchObject([
     { kind: 'ungrounded', terms: expect.arrayContaining([term]) },

@@ -16,7 +16,7 @@ import {
 import { answerTurn } from '../../store/assistantThunks';
 import { useAppStore } from '../../store/hooks';
 
-export function normalizeMessage(text: string): string {
+function normalizeMessage(text: string): string {
   return text.split(LINE_BREAK).map(normalizeLine).join('\n').trim();
 }
 
