@@ -1,6 +1,5 @@
-import { LIMITS, type CvContent } from '../generated';
+import { LIMITS, type CvContent, type Operation } from '../generated';
 import { findDuplicates, type Candidate } from './importCandidates';
-import { getItems, upsertItem } from './items';
 import type { ListSection, Section } from './sections';
 
 export interface Review {
@@ -73,22 +72,27 @@ export function fixCandidate(review: Review, correction: Candidate): Review {
   return checkCandidates(emptyReview, [...checkedCandidates, fixed]);
 }
 
-/**
- * Returns `cv` with the checked candidates; a checked duplicate replaces the CV's own item.
- * `cv` is the current draft, which a resolved conflict can have replaced during the review.
- */
-export function applyReview(
-  { candidates, duplicates, checkedIds }: Review,
-  cv: CvContent,
-): CvContent {
+/** The operations of the checked candidates. A checked duplicate updates the CV's own item. */
+export function createReviewOperations({
+  candidates,
+  duplicates,
+  checkedIds,
+}: Review): Operation[] {
   return candidates
     .filter(({ id }) => checkedIds.has(id))
-    .reduce((result, candidate) => {
-      if ('field' in candidate) {
-        return { ...result, [candidate.field]: candidate.text };
-      }
-      const { section, item } = candidate.entry;
-      const id = duplicates.get(candidate.id) ?? item.id;
-      return { ...result, [section]: upsertItem(getItems(result, section), { ...item, id }) };
-    }, cv);
+    .map(candidate => toOperation(candidate, duplicates.get(candidate.id)));
+}
+
+// The casts hold because a checked candidate is valid and its values belong to its section.
+function toOperation(candidate: Candidate, itemId: string | undefined): Operation {
+  const shared = { section: candidate.section, source: 'user_text' };
+  if ('field' in candidate) {
+    return { ...shared, type: 'set', values: { [candidate.field]: candidate.text } } as Operation;
+  }
+  const { id: _id, ...values } = candidate.entry.item;
+  return {
+    ...shared,
+    values,
+    ...(itemId ? { type: 'update', itemId } : { type: 'add' }),
+  } as Operation;
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/TextField';
 import type { Candidate, FieldCandidate } from '../../cv/importCandidates';
@@ -45,6 +46,7 @@ function FieldForm({ candidate, onSubmit, onClose }: FormProps<FieldCandidate>) 
   const [typedText, setTypedText] = useState(candidate.text);
   const text = normalizeLine(typedText);
   const error = text ? findTextFieldError(candidate.field, text) : { code: 'required' as const };
+  const initialError = findTextFieldError(candidate.field, candidate.text);
   const label = t(`common.fields.${candidate.field}`);
   const isEmail = candidate.field === 'email';
   return (
@@ -54,6 +56,14 @@ function FieldForm({ candidate, onSubmit, onClose }: FormProps<FieldCandidate>) 
       onSubmit={() => (error ? haptics.playEffect('error') : onSubmit({ ...candidate, text }))}
       onClose={onClose}
     >
+      {/* Above the field, because a long summary pushes the field's own error off the screen. */}
+      {initialError?.limit !== undefined && (
+        <Banner
+          tone={error ? 'warning' : 'success'}
+          icon={error ? 'create-outline' : 'checkmark-circle-outline'}
+          message={`${getErrorMessage(initialError)} (${text.length} / ${initialError.limit})`}
+        />
+      )}
       <Card>
         <TextField
           isLabelHidden

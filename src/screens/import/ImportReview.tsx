@@ -10,7 +10,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { createCandidates, type Candidate } from '../../cv/importCandidates';
-import { applyReview, createReview, fixCandidate } from '../../cv/importReview';
+import { createReview, createReviewOperations, fixCandidate } from '../../cv/importReview';
+import { applyOperations } from '../../cv/operations';
 import { LIST_SECTIONS } from '../../cv/sections';
 import type { CvContent, ImportResult } from '../../generated';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -72,7 +73,12 @@ export function ImportReview({ fileName, result, onApply, onClose }: ImportRevie
                   : t('pdfImport.review.nothingChecked')
               }
               isDisabled={checkedCount === 0}
-              onPress={() => onApply(applyReview(review, cv), checkedCount)}
+              onPress={() =>
+                onApply(
+                  applyOperations(cv, createReviewOperations(review), createUuid),
+                  checkedCount,
+                )
+              }
             />
           }
         >

@@ -88,8 +88,7 @@ export function ReviewSection({ section, review, onChange, onOpen }: ReviewSecti
                 role="checkbox"
                 aria-checked={isChecked(chip)}
                 label={describeEntry(chip.entry, language).title}
-                icon={isChecked(chip) ? 'checkmark' : 'add'}
-                isSelected={isChecked(chip)}
+                icon={isChecked(chip) ? 'checkmark-circle' : 'ellipse-outline'}
                 onPress={() => toggleCandidate(chip)}
               />
             ))}
