@@ -33,6 +33,9 @@ const EXTENDED = [
   '⁄№℠',
 ].join('');
 
+/** Newsreader draws the lira sign like a pound sign, so a fallback font supplies it. */
+const LATIN_WITHOUT_LIRA = LATIN.replace('₺', '');
+
 const LATIN_WITH_SYMBOLS = `${LATIN}←↑→↓↔↗↘⇒∞√∑■□▪▲▶►▼◆◇○●◦★☆♥✓✗`;
 
 export const KERNED_CHARACTERS =
@@ -47,7 +50,7 @@ function listFaces(
   return variants.map(variant => ({ family, variant, isSerif: kind === 'serif', characters }));
 }
 
-/** Every family has all Turkish letters and ₺, and its licence declares no Reserved Font Name. */
+/** Every family has all Turkish letters, and its licence declares no Reserved Font Name. */
 export const FACE_SOURCES: FaceSource[] = [
   ...listFaces('Cormorant Garamond', 'serif', ['600SemiBold']),
   ...listFaces('DM Sans', 'sans', ['400Regular', '700Bold']),
@@ -58,7 +61,12 @@ export const FACE_SOURCES: FaceSource[] = [
   ...listFaces('Inter', 'sans', ['600SemiBold', '700Bold']),
   ...listFaces('Manrope', 'sans', ['400Regular', '700Bold']),
   ...listFaces('Montserrat', 'sans', ['400Regular', '600SemiBold']),
-  ...listFaces('Newsreader', 'serif', ['400Regular', '400Regular_Italic', '600SemiBold']),
+  ...listFaces(
+    'Newsreader',
+    'serif',
+    ['400Regular', '400Regular_Italic', '600SemiBold'],
+    LATIN_WITHOUT_LIRA,
+  ),
   ...listFaces('Noto Sans', 'sans', ['400Regular', '600SemiBold'], EXTENDED),
   ...listFaces('Noto Serif', 'serif', ['400Regular', '400Regular_Italic', '700Bold']),
   ...listFaces('Noto Serif', 'serif', ['300Light', '600SemiBold'], EXTENDED),

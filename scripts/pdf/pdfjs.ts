@@ -8,8 +8,8 @@ export interface Raster {
   height: number;
 }
 
-// pdf.js is an ES module, which Node's own `require` loads and Jest's does not.
-const requireFromNode = process.getBuiltinModule('module').createRequire(__filename);
+/** Node's own `require` loads ES modules such as pdf.js, and Jest's does not. */
+export const requireFromNode = process.getBuiltinModule('module').createRequire(__filename);
 const pdfjs: typeof import('pdfjs-dist') = requireFromNode('pdfjs-dist/legacy/build/pdf.mjs');
 const { createCanvas }: { createCanvas(width: number, height: number): Canvas } =
   requireFromNode('@napi-rs/canvas');

@@ -66,6 +66,12 @@ export function splitIntoRuns(text: string, style: FontStyle): TextRun[] {
   return runs;
 }
 
+/** `style` in one font that has all of `text`, so that display type does not mix two designs. */
+export function unifyFont<S extends FontStyle>(text: string, style: S): S {
+  const [run] = createFallbackRuns(text, style);
+  return run ? { ...style, font: run.font, size: run.size } : style;
+}
+
 export function measureText(text: string, style: FontStyle): number {
   const ems = measureEms(getFont(style.font), text);
   if (ems === null) {

@@ -1,5 +1,5 @@
 import { getFont } from '../fonts/font';
-import { measureText, splitIntoRuns, type FontStyle } from '../fonts/textRuns';
+import { measureText, splitIntoRuns, type FontStyle, type TextRun } from '../fonts/textRuns';
 import { EMPTY_BOX, getAlignmentOffset, type Alignment, type Box } from './box';
 import {
   breakIntoBalancedLines,
@@ -27,7 +27,9 @@ interface TextToken extends Token {
 }
 
 interface Line {
+  /** Ends with a space, unless the line ends inside a word. */
   text: string;
+  runs: TextRun[];
   width: number;
 }
 
@@ -65,35 +67,36 @@ function tokenize(paragraph: string, style: TextStyle, maxWidth: number): TextTo
   return tokens;
 }
 
-function joinTokens(tokens: TextToken[]): Line {
-  return { text: tokens.map(token => token.text).join(''), width: measureLine(tokens) };
+function createLine(text: string, style: TextStyle): Line {
+  const runs = splitIntoRuns(text.trimEnd(), style);
+  return { text, runs, width: runs.reduce((sum, run) => sum + run.width, 0) };
 }
 
-function wrapParagraph(
-  paragraph: string,
-  style: TextStyle,
-  maxWidth: number,
-  isBalanced: boolean,
-): Line[] {
-  const width = measureText(paragraph, style);
-  if (width <= maxWidth) {
-    return [{ text: `${paragraph} `, width }];
+function wrapText(text: string, style: TextStyle, maxWidth: number, isBalanced: boolean): Line[] {
+  const singleLine = createLine(`${text} `, style);
+  if (singleLine.width <= maxWidth) {
+    return [singleLine];
   }
   const breakLines = isBalanced ? breakIntoBalancedLines : breakIntoParagraph;
-  return breakLines(tokenize(paragraph, style, maxWidth), maxWidth).map(joinTokens);
+  return breakLines(tokenize(text, style, maxWidth), maxWidth).map(tokens => {
+    const line = createLine(tokens.map(token => token.text).join(''), style);
+    return line.width > maxWidth
+      ? createLine(line.text, resizeStyle(style, maxWidth / line.width))
+      : line;
+  });
 }
 
-function createLineItems(text: string, style: TextStyle, x: number, y: number): TextItem[] {
+function createLineItems({ text, runs }: Line, style: TextStyle, x: number, y: number): TextItem[] {
   const { color, letterSpacing = 0 } = style;
-  const visibleText = text.trimEnd();
+  const trailingSpace = text.endsWith(' ') ? ' ' : '';
   let runX = x;
-  return splitIntoRuns(visibleText, style).map((run, index, runs) => {
+  return runs.map((run, index) => {
     const item: TextItem = {
       kind: 'text',
       x: runX,
       y,
       width: run.width,
-      text: index === runs.length - 1 ? run.text + text.slice(visibleText.length) : run.text,
+      text: index === runs.length - 1 ? run.text + trailingSpace : run.text,
       font: run.font,
       size: run.size,
       letterSpacing,
@@ -106,7 +109,7 @@ function createLineItems(text: string, style: TextStyle, x: number, y: number): 
 }
 
 /** The height of the capital letters of `style`, which are centred in their line. */
-export function getCapHeight(style: FontStyle): number {
+function getCapHeight(style: FontStyle): number {
   return (getFont(style.font).pack.capHeight / 1000) * style.size;
 }
 
@@ -127,14 +130,13 @@ export function createText(
   if (text === '') {
     return EMPTY_BOX;
   }
-  const lines = wrapParagraph(text, style, maxWidth, isBalanced);
-  const width = Math.min(maxWidth, Math.max(...lines.map(line => line.width)));
+  const lines = wrapText(text, style, maxWidth, isBalanced);
+  const width = Math.max(...lines.map(line => line.width));
   const baseline = (style.lineHeight + getCapHeight(style)) / 2;
   const nodes: TextItem[] = [];
   lines.forEach((line, index) => {
-    const lineStyle = line.width > width ? resizeStyle(style, width / line.width) : style;
-    const x = getAlignmentOffset(Math.max(0, width - line.width), align);
-    nodes.push(...createLineItems(line.text, lineStyle, x, baseline + index * style.lineHeight));
+    const x = getAlignmentOffset(width - line.width, align);
+    nodes.push(...createLineItems(line, style, x, baseline + index * style.lineHeight));
   });
   return { width, height: lines.length * style.lineHeight, baseline, nodes };
 }

@@ -13,7 +13,7 @@ const PANEL_INSET = 34;
 
 const secondary = createStyle('Montserrat-Regular', 9.5, 13.5, MUTED, -0.01);
 const identity: IdentityStyle = {
-  name: createStyle('CormorantGaramond-SemiBold', 35, 38, GOLD, 0.02),
+  name: createStyle('CormorantGaramond-SemiBold', 35, 42, GOLD, 0.02),
   headline: createStyle('Montserrat-Regular', 10.5, 15, '#F3EBD8', WIDE_TRACKING),
   contact: createStyle('Montserrat-Regular', 8.5, 12.5, '#CFC8B8'),
   align: 'center',
@@ -72,7 +72,7 @@ export const luxe: Template = {
   createHeader(cv) {
     const radius = avatar.diameter / 2;
     const box = createIdentity(cv, identity, CONTENT_WIDTH);
-    const bottom = MARGIN + 4 + box.height + 10 + radius;
+    const bottom = MARGIN + box.height + 10 + radius;
     const bounds = {
       x: PANEL_INSET,
       y: PANEL_INSET,
@@ -80,7 +80,7 @@ export const luxe: Template = {
       height: bottom - PANEL_INSET,
     };
     return {
-      nodes: [createRectangle(bounds, { fill: BLACK }), positionBox(box, MARGIN, MARGIN + 4)],
+      nodes: [createRectangle(bounds, { fill: BLACK }), positionBox(box, MARGIN, MARGIN)],
       avatar: createAvatar(cv, avatar, PAGE_WIDTH / 2 - radius, bottom - radius),
       mainTop: bottom + radius + 12,
     };

@@ -43,7 +43,7 @@ export interface Column {
   /** The space to the left of `x` for headings or dates. */
   gutterWidth?: number;
   sections: SectionId[];
-  /** Centres the summary, the first lines of entries and inline lists. */
+  /** Centres the summary, entries and inline lists. Short bullets are centred as one block. */
   align?: 'center';
   body: TextStyle;
   title: TextStyle;

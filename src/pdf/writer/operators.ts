@@ -66,8 +66,11 @@ function formatKernedGlyphs({ text, font: fontId }: TextItem): string {
 
 /** The font, spacing and colour of `item`, which stay in force for the text that follows. */
 export function formatTextState({ font, size, letterSpacing, color }: TextItem): string {
-  const spacing = roundLength(letterSpacing * size);
-  return `/${font} ${roundLength(size)} Tf ${spacing} Tc ${formatColor(color)} rg `;
+  // Rounding errors of these two add up along a line, so they keep more digits than positions do.
+  const [fontSize, spacing] = [size, letterSpacing * size].map(
+    value => Math.round(value * 1e4) / 1e4,
+  );
+  return `/${font} ${fontSize} Tf ${spacing} Tc ${formatColor(color)} rg `;
 }
 
 export function formatText(item: TextItem, textState: string): string {

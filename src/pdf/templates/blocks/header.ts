@@ -1,5 +1,5 @@
 import type { CvText } from '../../cvText';
-import { measureText } from '../../fonts/textRuns';
+import { measureText, unifyFont } from '../../fonts/textRuns';
 import { alignBox, padBox, positionBox, stackBoxes, tagBox } from '../../layout/box';
 import type { Alignment, Box, LayoutNode } from '../../layout/box';
 import { createFlow } from '../../layout/flow';
@@ -36,23 +36,29 @@ function fitNameStyle(name: string, style: TextStyle, width: number): TextStyle 
     : fitStyle(name, resizeStyle(style, MIN_ONE_LINE_SCALE), width, 2);
 }
 
+function createTwoToneName(name: string, given: TextStyle, surname: TextStyle, width: number): Box {
+  const surnameStyle = fitNameStyle(name, surname, width);
+  const givenStyle = resizeStyle(given, surnameStyle.size / surname.size);
+  const words = name.split(' ');
+  const boxes = words.map((word, index) =>
+    createText(word, index < words.length - 1 ? givenStyle : surnameStyle, width),
+  );
+  return createFlow(boxes, width, { gap: measureText(' ', givenStyle) });
+}
+
 /** `\n` in `name` forces a line break. */
 export function createName(name: string, styles: IdentityStyle, width: number): Box {
   const { align, surname } = styles;
-  const lastStyle = fitNameStyle(name, surname ?? styles.name, width);
-  if (!surname) {
-    const lines = name
-      .split('\n')
-      .map(line => createText(line, lastStyle, width, { align, isBalanced: true }));
-    return tagBox(alignBox(stackBoxes(lines), width, align), { role: 'H1' });
+  const lines = name.split('\n');
+  const style = unifyFont(lines.join(' '), styles.name);
+  if (surname) {
+    return tagBox(createTwoToneName(name, style, unifyFont(name, surname), width), { role: 'H1' });
   }
-  const firstStyle = resizeStyle(styles.name, lastStyle.size / surname.size);
-  const words = name
-    .split(' ')
-    .map((word, index, { length }) =>
-      createText(word, index < length - 1 ? firstStyle : lastStyle, width),
-    );
-  return tagBox(createFlow(words, width, { gap: measureText(' ', firstStyle) }), { role: 'H1' });
+  const fittedStyle = fitNameStyle(name, style, width);
+  const boxes = lines.map(line =>
+    createText(line, fittedStyle, width, { align, isBalanced: true }),
+  );
+  return tagBox(alignBox(stackBoxes(boxes), width, align), { role: 'H1' });
 }
 
 export function createHeadline(cv: CvText, { headline, align }: IdentityStyle, width: number): Box {
