@@ -111,6 +111,22 @@ test.describe('a free user on Luxe', () => {
     await expect.poll(() => getTier(account)).toBe('pro');
   });
 
+  test('keeps a purchase on a new account after deleting the old one', async ({
+    page,
+    phone,
+    account,
+  }) => {
+    await getButton(page, 'Share PDF').click();
+    await receivePdf(phone, BUY_YEARLY);
+    await expect(await account.api.delete('/account')).toBeOK();
+    await phone.reopen();
+    await phone.signIn(account);
+
+    await getButton(page, 'Settings').click();
+
+    await expect(page.getByText('Pro, yearly')).toBeVisible();
+  });
+
   test('is led to a free template when no store is connected', async ({ page, phone }) => {
     await phone.setFakeOptions({ billingScenario: 'noStore' });
     await getButton(page, 'Share PDF').click();

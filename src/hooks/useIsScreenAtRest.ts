@@ -1,11 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation, type ParamListBase } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import type { StackParams } from '../navigation/types';
 
 /** Whether the screen is focused and not in a transition, during which heavy drawing drops frames. */
 export function useIsScreenAtRest(): boolean {
-  const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
+  const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
   const isFocused = useIsFocused();
   const [isInTransition, setIsInTransition] = useState(false);
 

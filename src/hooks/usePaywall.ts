@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { PaywallReason } from '../navigation/types';
 import { selectIsPro } from '../store/accountSelectors';
 import { useAppStore } from '../store/hooks';
+
+type PaywallReason = ReactNavigation.RootParamList['Paywall']['reason'];
 
 /**
  * Returns a function that opens the Paywall and resolves when it has closed: to `true` when the
