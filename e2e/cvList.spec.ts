@@ -5,6 +5,7 @@ import {
   getCvCard,
   pressButton,
   runCvAction,
+  saveHeadline,
   swipeCvCard,
 } from './support/cvList';
 import { expect, test } from './support/fixtures';
@@ -96,6 +97,22 @@ test.describe('with two CVs', () => {
     const [first, second] = (await account.listCvs()).filter(({ title }) => title !== 'Old');
     expect(first.experience).toEqual(second.experience);
   });
+});
+
+test('a CV saved from far down the list is in view at its top', async ({
+  page,
+  phone,
+  account,
+  t,
+}) => {
+  for (let number = 1; number <= 8; number++) {
+    await account.seedCv({ title: `CV ${number}` });
+  }
+  await phone.signIn(account);
+
+  await saveHeadline(page, t, 'CV 1', 'Edited');
+
+  await expect(getCvCard(page, 'CV 1')).toBeInViewport({ ratio: 1 });
 });
 
 test('a list of 100 CVs scrolls to its last card', async ({ page, phone, account }) => {

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { createProblem } from '../support/fakeServer';
+import { v4 as createUuid } from 'uuid';
+import { createJpeg } from '../store/cvSteps';
+import { createFakeServer, createProblem } from '../support/fakeServer';
 import {
   createCv,
   flushPendingWork,
@@ -137,13 +139,27 @@ describe('a card', () => {
     ).toBeOnTheScreen();
   });
 
-  it('asks to delete a CV when another phone has filled the account', async () => {
+  it('syncs a save refused by a full account once the user follows its advice', async () => {
     const { server } = await renderApp({ cvs: [{}] });
-    server.failNext('PUT /cvs', createProblem(422, 'cv_limit_reached'));
+    FULL_ACCOUNT.slice(1).forEach(fields => server.seedCv(createCv(fields)));
+    await runCardAction('Main', 'duplicate');
+    expect(screen.getByText(/Delete another CV to make room/)).toBeOnTheScreen();
+
+    await runCardAction('Main', 'delete');
+    await pressButton('Delete');
+
+    expect(listTitles(server)).toContain('Main (copy)');
+  });
+
+  it('asks for another photo when the server refuses the file', async () => {
+    const server = createFakeServer();
+    server.seedCv(createCv({ photoKey: createUuid() }), { photoBytes: createJpeg() });
+    await renderApp({ server });
+    server.failNext('PUT /cvs/:id/photo', createProblem(422, 'photo_invalid'));
 
     await runCardAction('Main', 'duplicate');
 
-    expect(screen.getByText(/Delete another CV to make room/)).toBeOnTheScreen();
+    expect(screen.getByText(/the photo wasn't accepted/)).toBeOnTheScreen();
   });
 });
 
@@ -165,6 +181,17 @@ describe('the actions of a card', () => {
     await pressButton('Duplicate');
 
     expect(server.listCvs()).toHaveLength(2);
+  });
+
+  it('does not open a CV that another phone deleted while its menu was open', async () => {
+    const { server, storedCvs } = await renderApp({ cvs: [{}] });
+    await pressButton('More actions for Main');
+    server.removeCv(storedCvs[0].id);
+    await pullToRefresh();
+
+    await pressButton('Edit');
+
+    expect(screen.getByText('No CVs yet')).toBeOnTheScreen();
   });
 
   it('deletes a CV after a confirmation that names it', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { DeleteAccountScreen } from '../../src/screens/deleteAccount/DeleteAccountScreen';
+import { createJpeg } from '../store/cvSteps';
 import { createFakeServer, createProblem } from '../support/fakeServer';
 import {
   createCv,
@@ -14,7 +15,6 @@ import {
 
 const SUBMIT = 'Delete my account';
 const DELETED_NOTICE = 'Your account and all its data have been deleted.';
-const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 
 async function openDeletion() {
   await pressButton('Settings');
@@ -47,7 +47,7 @@ function createProServer() {
 describe('what Delete account tells the user', () => {
   it('counts the CVs and photos', async () => {
     const server = createFakeServer();
-    server.seedCv(createCv({ photoKey: createUuid() }), { photoBytes: JPEG_BYTES });
+    server.seedCv(createCv({ photoKey: createUuid() }), { photoBytes: createJpeg() });
 
     await renderDeletion({ server });
 

@@ -184,6 +184,16 @@ describe('Sign out', () => {
     expect(server.countSessions()).toBe(1);
   });
 
+  it('cannot be left while the server is slow to revoke the session', async () => {
+    const { server } = await renderSettings();
+    server.failNext('DELETE /auth/session', 'stall');
+
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
+  });
+
   it('warns first about saves that have not synced', async () => {
     await renderApp({ cvs: [{}], isOnline: false });
     await runCardAction('Main', 'duplicate');

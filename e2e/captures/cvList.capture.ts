@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { dropRequest, interceptApi, stallRequest } from '../support/apiFaults';
 import { expect, test } from '../support/captureFixtures';
 import { getCvCard, pressButton, runCvAction, saveHeadline, swipeCvCard } from '../support/cvList';
@@ -5,18 +6,18 @@ import { getCvCard, pressButton, runCvAction, saveHeadline, swipeCvCard } from '
 const LONG_TITLE = 'Uluslararası başvurular için güncellenmiş ayrıntılı özgeçmiş';
 
 test('CV list without CVs', async ({ page, phone, account, capture, t }) => {
-  const stopStalling = await interceptApi(page, 'GET /cvs', stallRequest);
+  let handleList: (route: Route) => unknown = stallRequest;
+  const stopIntercepting = await interceptApi(page, 'GET /cvs', route => handleList(route));
   await phone.signIn(account);
   await capture('cv-list-loading');
-  await stopStalling();
 
-  const stopDropping = await interceptApi(page, 'GET /cvs', dropRequest);
+  handleList = dropRequest;
   await phone.reopen();
   await expect(page.getByText(t('cvList.loadFailed.title'))).toBeVisible();
   await capture('cv-list-failed');
   await phone.goOffline();
   await capture('cv-list-offline-unloaded');
-  await stopDropping();
+  await stopIntercepting();
 
   await phone.goOnline();
   await expect(page.getByText(t('cvList.empty.title'))).toBeVisible();

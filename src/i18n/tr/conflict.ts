@@ -29,5 +29,5 @@ export const conflict: typeof english = {
   parts: { template: 'Şablon', photo: 'Fotoğraf' },
   unsavedEdits: '“{{choice}}” kaydedilmemiş değişikliklerinizi de siler.',
   later: 'Sonra karar ver',
-  review: 'Hangisi kalsın, seçin',
+  review: 'Kalacak sürümü seç',
 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -21,7 +21,11 @@ import { SIZE, SPACING } from '../../theme';
 import { SyncProblemBanner } from './SyncProblemBanner';
 import type { CvActions } from './useCvActions';
 
-const PAGE_WIDTH = 78;
+const PAGE_WIDTH = { max: 78, shareOfWindow: 0.2 };
+
+function usePageWidth(): number {
+  return Math.min(PAGE_WIDTH.max, useWindowDimensions().width * PAGE_WIDTH.shareOfWindow);
+}
 
 export interface CvCardProps {
   record: CvRecord;
@@ -35,6 +39,7 @@ export interface CvCardProps {
 export function CvCard({ record, nowMs, actions, onOpenMenu, isSwiped }: CvCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const pageWidth = usePageWidth();
   const { id, cv, editedAt } = record;
   const syncStatus = useAppSelector(state => selectSyncStatus(state, id));
   const isSending = useAppSelector(state => syncStatus === 'pending' && selectIsSyncing(state));
@@ -63,7 +68,7 @@ export function CvCard({ record, nowMs, actions, onOpenMenu, isSwiped }: CvCardP
           onLongPress={openMenu}
           style={styles.summary}
         >
-          <CvMiniature cv={cv} width={PAGE_WIDTH} />
+          <CvMiniature cv={cv} width={pageWidth} />
           <View style={styles.details}>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {cv.title}
@@ -100,10 +105,11 @@ export function CvCard({ record, nowMs, actions, onOpenMenu, isSwiped }: CvCardP
 }
 
 export function CvCardSkeleton() {
+  const pageWidth = usePageWidth();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <Skeleton width={PAGE_WIDTH} height={PAGE_WIDTH / PAGE_ASPECT_RATIO} />
+        <Skeleton width={pageWidth} height={pageWidth / PAGE_ASPECT_RATIO} />
         <View style={[styles.details, styles.skeletonDetails]}>
           <Skeleton width="65%" height={SPACING.lg} />
           <Skeleton width="50%" />
@@ -122,7 +128,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.lg,
+    gap: SPACING.md + SPACING.xxs,
     padding: SPACING.md,
     paddingRight: 0,
   },

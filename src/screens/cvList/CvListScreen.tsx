@@ -5,6 +5,7 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CircleButton } from '../../components/CircleButton';
+import { ListSeparator } from '../../components/ListSeparator';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useContentStyle } from '../../components/ScreenScrollView';
@@ -23,9 +24,18 @@ import { CvMenuSheet } from './CvMenuSheet';
 import { NewCvSheet, type NewCv } from './NewCvSheet';
 import { SwipeableCvCard } from './SwipeableCvCard';
 import { useCvActions } from './useCvActions';
+import { useScrollToNewest } from './useScrollToNewest';
 
-/** Each card lays out a page when it mounts, so cards mount in small batches near the viewport. */
-const VIRTUALIZATION = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 7 };
+/**
+ * Each card lays out a page when it mounts, so cards mount in small batches near the viewport.
+ * Android draws an SVG again each time that a clipped view is reattached.
+ */
+const VIRTUALIZATION = {
+  initialNumToRender: 6,
+  maxToRenderPerBatch: 3,
+  windowSize: 7,
+  removeClippedSubviews: false,
+};
 
 export function CvListScreen({ navigation }: ScreenProps<'CvList'>) {
   const { t } = useTranslation();
@@ -40,11 +50,10 @@ export function CvListScreen({ navigation }: ScreenProps<'CvList'>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isNewCvOpen, setIsNewCvOpen] = useState(false);
   const [menu, setMenu] = useState<{ record: CvRecord; isOpen: boolean } | null>(null);
-  const listRef = useRef<FlatList<CvRecord>>(null);
+  const listRef = useScrollToNewest(records[0]?.id);
   const openSwipeableRef = useRef<SwipeableMethods>(null);
-  const scrollToTop = useCallback(() => listRef.current?.scrollToOffset({ offset: 0 }), []);
   const openMenu = useCallback((record: CvRecord) => setMenu({ record, isOpen: true }), []);
-  const actions = useCvActions(scrollToTop);
+  const actions = useCvActions();
   // The empty state has a create button of its own.
   const hasFloatingButton = !isLoaded || records.length > 0;
   const contentStyle = useContentStyle(hasFloatingButton ? SIZE.button : 0);
@@ -68,7 +77,6 @@ export function CvListScreen({ navigation }: ScreenProps<'CvList'>) {
 
   function createCv({ title, language, startMode }: NewCv) {
     setIsNewCvOpen(false);
-    scrollToTop();
     dispatch(openNewCv(title, language));
     navigation.navigate('Editor');
     if (startMode === 'fromPdf') {
@@ -125,13 +133,15 @@ export function CvListScreen({ navigation }: ScreenProps<'CvList'>) {
             onRefresh={refreshList}
           />
         }
-        contentContainerStyle={contentStyle}
+        ItemSeparatorComponent={ListSeparator}
+        contentContainerStyle={[contentStyle, styles.list]}
         onScrollBeginDrag={() => openSwipeableRef.current?.close()}
       />
       <NewCvSheet isOpen={isNewCvOpen} onClose={() => setIsNewCvOpen(false)} onCreate={createCv} />
       {menu && (
         <CvMenuSheet
-          {...menu}
+          record={menu.record}
+          isOpen={menu.isOpen && records.some(({ id }) => id === menu.record.id)}
           actions={actions}
           onClose={() => setMenu({ ...menu, isOpen: false })}
         />
@@ -141,5 +151,6 @@ export function CvListScreen({ navigation }: ScreenProps<'CvList'>) {
 }
 
 const styles = StyleSheet.create({
+  list: { gap: 0 },
   newCv: { alignSelf: 'flex-end', boxShadow: SHADOW.floating },
 });

@@ -17,10 +17,7 @@ interface SwipeableCvCardProps extends Omit<CvCardProps, 'isSwiped'> {
   openSwipeableRef: RefObject<SwipeableMethods | null>;
 }
 
-export const SwipeableCvCard = memo(function SwipeableCvCard({
-  openSwipeableRef,
-  ...cardProps
-}: SwipeableCvCardProps) {
+function CardWithActions({ openSwipeableRef, ...cardProps }: SwipeableCvCardProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { record, actions } = cardProps;
@@ -80,7 +77,9 @@ export const SwipeableCvCard = memo(function SwipeableCvCard({
       <CvCard {...cardProps} isSwiped={isSwiped} />
     </Swipeable>
   );
-});
+}
+
+export const SwipeableCvCard = memo(CardWithActions);
 
 interface SwipeActionProps {
   icon: IconName;

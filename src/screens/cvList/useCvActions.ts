@@ -19,8 +19,8 @@ export interface CvActions {
   showLimitDialog(): Promise<void>;
 }
 
-/** The result is stable while `onCopied` is, so that a memoized card does not render again. */
-export function useCvActions(onCopied: () => void): CvActions {
+/** The result is stable, so that a memoized card does not render again. */
+export function useCvActions(): CvActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -63,7 +63,6 @@ export function useCvActions(onCopied: () => void): CvActions {
         showToast({ message: t('cvList.storageFailed'), isError: true });
       } else {
         showToast({ message: t('cvList.duplicated') });
-        onCopied();
       }
     }
 
@@ -83,5 +82,5 @@ export function useCvActions(onCopied: () => void): CvActions {
     }
 
     return { editCv, copyCv, confirmDeletion, reviewConflict, showLimitDialog };
-  }, [t, navigation, dispatch, store, confirm, showToast, onCopied]);
+  }, [t, navigation, dispatch, store, confirm, showToast]);
 }

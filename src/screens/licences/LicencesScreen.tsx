@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { ListSeparator } from '../../components/ListSeparator';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -43,6 +44,7 @@ export function LicencesScreen() {
         data={licences[kind]}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <LicenceCard licence={item} />}
+        ItemSeparatorComponent={ListSeparator}
         contentContainerStyle={[contentStyle, styles.list]}
       />
     </Screen>
@@ -72,6 +74,6 @@ function LicenceCard({ licence }: { licence: Licence }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm },
+  list: { gap: 0 },
   text: { paddingBottom: SPACING.lg },
 });

@@ -30,7 +30,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { isDownloading, downloadData } = useDataDownload();
   const { isSigningOut, confirmSignOut } = useSignOut();
   return (
-    <Screen header={<ScreenHeader title={t('settings.title')} leading={<BackButton />} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('settings.title')}
+          leading={<BackButton isDisabled={isSigningOut} />}
+        />
+      }
+    >
       <ScreenScrollView>
         <PlanSection />
         <LanguageControl

@@ -4,6 +4,7 @@ import { useConfirm } from '../../components/DialogProvider';
 import { selectDataCounts } from '../../store/cvSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
+import { useNavigationLock } from './useNavigationLock';
 
 export function useSignOut() {
   const { t } = useTranslation();
@@ -11,6 +12,9 @@ export function useSignOut() {
   const confirm = useConfirm();
   const { unsyncedCount } = useAppSelector(selectDataCounts);
   const [isSigningOut, setIsSigningOut] = useState(false);
+
+  // A CV saved while the server is slow to answer would be erased without a warning.
+  useNavigationLock(isSigningOut);
 
   async function confirmSignOut() {
     const isConfirmed = await confirm(
