@@ -174,6 +174,15 @@ describe('an expired session', () => {
     expect(listServerTitles(server)).toEqual(['Queued']);
   });
 
+  it('keeps the queue while the server cannot say whether its account exists', async () => {
+    const { server, phone, cvId } = await setUpExpiredSession();
+    server.failNext('POST /auth/refresh', 'dropRequest');
+
+    await phone.signIn('grace');
+
+    expect(listStoredData(phone).join()).toContain(cvId);
+  });
+
   it('leaves no fully synced data behind once another user signs in', async () => {
     const { server, phone, cvId } = await setUpPhone();
     server.expireSessions();

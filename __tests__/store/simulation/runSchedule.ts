@@ -50,7 +50,7 @@ export async function runSchedule(seed: number, { editingPhoneCount }) {
     [12, () => settleEvent('fail', ['response'])],
     [4, () => settleEvent('fail', ['write'])],
     [5, phone => phone.restart()],
-    [6, phone => phone.services.device.enterForeground()],
+    [14, phone => phone.services.device.enterForeground()],
     [8, phone => phone.network.setOnline(random.nextFloat() < 0.7)],
     // Long enough for a request to time out and for a retry to start.
     [5, () => jest.advanceTimersByTime(16_000)],
