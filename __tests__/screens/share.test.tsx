@@ -181,6 +181,14 @@ describe('Share with a photo that is not on this phone', () => {
     expect(await isPdfOf(services, getSharedLocation(services))).toBe(true);
   });
 
+  it('says so when a retry could not download it', async () => {
+    await renderPreview({ cv });
+
+    await pressButton('Try again');
+
+    expect(screen.getByText("The photo couldn't be downloaded yet.")).toBeOnTheScreen();
+  });
+
   it('includes the photo once a retry has downloaded it', async () => {
     const photo = await createPhoto();
     const { server, services } = await renderPreview({ cv });

@@ -31,8 +31,9 @@ export const preview = {
     notice: "Your photo isn't on this phone yet, so it's missing from the PDF.",
     title: "Your photo isn't here yet",
     message:
-      'It arrives once this phone, and the one you added it on, are online. You can also pick the photo again in the editor.',
+      'It arrives when this phone and the one you added it on are online. You can also pick the photo again in the editor.',
     action: 'Continue without photo',
+    retryFailed: "The photo couldn't be downloaded yet.",
   },
   unsupportedCharacters: {
     notice: "These characters can't be printed and are left out: {{characters}}",

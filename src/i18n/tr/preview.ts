@@ -35,6 +35,7 @@ export const preview: typeof english = {
     message:
       'Bu telefon ve fotoğrafı eklediğiniz telefon internete bağlandığında iner. Dilerseniz düzenleyicide yeniden seçebilirsiniz.',
     action: 'Fotoğrafsız devam et',
+    retryFailed: 'Fotoğraf henüz indirilemedi.',
   },
   unsupportedCharacters: {
     notice: "Şu karakterler PDF'de yer almayacak: {{characters}}",

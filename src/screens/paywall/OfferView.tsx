@@ -23,7 +23,7 @@ import { useReasonText } from './useReasonText';
 /** Below this usable height the text is set smaller, so that the plans show without scrolling. */
 const COMPACT_HEIGHT = 680;
 /** What everything but the illustration needs at the default text size. */
-const RESERVED_HEIGHT = { compact: 490, regular: 570 };
+const RESERVED_HEIGHT = { compact: 490, regular: 590 };
 /** Held while the plans load, so that nothing moves when they arrive. */
 const PLANS_MIN_HEIGHT = 126;
 const FAN_HEIGHT = { min: 56, max: 280 };

@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { DialogContent } from '../../components/Dialog';
 import type { IconName } from '../../components/Icon';
+import { useToast } from '../../components/ToastProvider';
 import type { TextField } from '../../cv/sections';
 import { findInvalidTextField, findTextFieldError } from '../../cv/validation';
 import type { CvContent } from '../../generated';
 import { useFieldErrorMessage } from '../../hooks/useFieldErrorMessage';
-import { useAppDispatch } from '../../store/hooks';
+import { selectDraftCv } from '../../store/draftSelectors';
+import { useAppStore } from '../../store/hooks';
+import { selectPhotoFile } from '../../store/photosSlice';
 import { refreshCvs } from '../../store/syncThunks';
 import type { DraftPdf } from './draftPdf';
 
@@ -25,7 +28,8 @@ interface FieldIssue extends ExportIssue {
 
 export function useExportIssues() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const showToast = useToast();
   const navigation = useNavigation();
   const getErrorMessage = useFieldErrorMessage();
 
@@ -57,12 +61,20 @@ export function useExportIssues() {
     });
   }
 
+  async function retryPhotoDownload() {
+    await store.dispatch(refreshCvs());
+    const { photoKey } = selectDraftCv(store.getState());
+    if (photoKey !== null && selectPhotoFile(store.getState(), photoKey) === null) {
+      showToast({ message: t('preview.missingPhoto.retryFailed'), isError: true });
+    }
+  }
+
   function createPhotoIssue(): ExportIssue {
     return {
       notice: {
         icon: 'image-outline',
         message: t('preview.missingPhoto.notice'),
-        action: { label: t('common.retry'), onPress: () => dispatch(refreshCvs()) },
+        action: { label: t('common.retry'), onPress: retryPhotoDownload },
       },
       dialog: {
         title: t('preview.missingPhoto.title'),

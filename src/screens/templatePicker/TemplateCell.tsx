@@ -29,7 +29,7 @@ interface TemplateCellProps {
   photoUri: string | null;
   width: number;
   isSelected: boolean;
-  /** A cell that the filter excludes stays mounted, so that its page is not drawn again. */
+  /** A cell that the filter excludes stays mounted, so that its page is not laid out again. */
   isHidden: boolean;
   isDrawn: boolean;
   onSelect: (templateId: TemplateId) => void;
