@@ -10,7 +10,7 @@ import { createLogger } from './logger.js';
 import type { Clock } from './time.js';
 
 /** The outside services, which each entry point chooses. */
-export interface ExternalServices {
+interface ExternalServices {
   identityProviders: IdentityProviders;
   modelClient: ModelClient | null;
   purchaseVerifier: PurchaseVerifier | null;

@@ -51,19 +51,6 @@ export async function getUsage(
   return createUsage(counter, tier, now);
 }
 
-/** Throws allowance_exhausted without charging, so that a caller can refuse before costly work. */
-export async function assertAllowanceAvailable(
-  { database, clock }: Dependencies,
-  { userId, feature }: Charge,
-): Promise<void> {
-  const now = clock.now();
-  const { tier } = await getEntitlement(database, userId, now);
-  const usage = await getUsage(database, userId, tier, now);
-  if (usage[`${feature}Used`] >= usage[`${feature}Limit`]) {
-    throw new ProblemError('allowance_exhausted', { resetsAt: usage.resetsAt });
-  }
-}
-
 function chargeAllowance(
   { database }: Dependencies,
   { userId, feature }: Charge,
