@@ -1,7 +1,7 @@
 import type { Canvas } from '@napi-rs/canvas';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 
-export interface Raster {
+interface Raster {
   /** Red, green, blue and alpha of each pixel, row by row. */
   data: Uint8ClampedArray;
   width: number;

@@ -6,11 +6,11 @@ import { paginateCv } from './paginateCv';
 import { TEMPLATES } from './templates';
 import type { Template } from './templates/template';
 
-export interface LayoutOptions {
+interface LayoutOptions {
   hasPhoto: boolean;
 }
 
-export interface CvLayout {
+interface CvLayout {
   pages: Page[];
   /** Characters of the CV that no bundled font has. They are left out of `pages`. */
   unsupportedCharacters: string[];

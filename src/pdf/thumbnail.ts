@@ -12,7 +12,7 @@ export interface PathItem {
   opacity: number;
 }
 
-export type ThumbnailItem = PathItem | TextItem | PhotoItem;
+type ThumbnailItem = PathItem | TextItem | PhotoItem;
 
 /** Text this large, which is the name and the initials, stays legible on a small page. */
 const MIN_LEGIBLE_SIZE = 16;

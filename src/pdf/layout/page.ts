@@ -7,7 +7,6 @@ export const PAGE_ASPECT_RATIO = PAGE_WIDTH / PAGE_HEIGHT;
 export const PAPER_COLOR = '#FFFFFF';
 export const MARGIN = (18 / 25.4) * 72;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
-export const CONTENT_HEIGHT = PAGE_HEIGHT - 2 * MARGIN;
 export const CONTENT_RIGHT = PAGE_WIDTH - MARGIN;
 export const CONTENT_BOTTOM = PAGE_HEIGHT - MARGIN;
 

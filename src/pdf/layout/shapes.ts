@@ -1,6 +1,6 @@
 import type { Paint, PathSegment, ShapeItem } from './page';
 
-export interface Bounds {
+interface Bounds {
   x: number;
   y: number;
   width: number;

@@ -27,9 +27,9 @@ interface TextToken extends Token {
 }
 
 interface Line {
-  /** Ends with a space, unless the line ends inside a word. */
-  text: string;
   runs: TextRun[];
+  /** False where a long word continues on the next line. */
+  endsWord: boolean;
   width: number;
 }
 
@@ -67,28 +67,35 @@ function tokenize(paragraph: string, style: TextStyle, maxWidth: number): TextTo
   return tokens;
 }
 
-function createLine(text: string, style: TextStyle): Line {
-  const runs = splitIntoRuns(text.trimEnd(), style);
-  return { text, runs, width: runs.reduce((sum, run) => sum + run.width, 0) };
+function createLine(text: string, endsWord: boolean, style: TextStyle): Line {
+  const runs = splitIntoRuns(text, style);
+  return { runs, endsWord, width: runs.reduce((sum, run) => sum + run.width, 0) };
 }
 
 function wrapText(text: string, style: TextStyle, maxWidth: number, isBalanced: boolean): Line[] {
-  const singleLine = createLine(`${text} `, style);
+  const singleLine = createLine(text, true, style);
   if (singleLine.width <= maxWidth) {
     return [singleLine];
   }
   const breakLines = isBalanced ? breakIntoBalancedLines : breakIntoParagraph;
   return breakLines(tokenize(text, style, maxWidth), maxWidth).map(tokens => {
-    const line = createLine(tokens.map(token => token.text).join(''), style);
+    const joinedText = tokens.map(token => token.text).join('');
+    const [lineText, endsWord] = [joinedText.trimEnd(), joinedText.endsWith(' ')];
+    const line = createLine(lineText, endsWord, style);
     return line.width > maxWidth
-      ? createLine(line.text, resizeStyle(style, maxWidth / line.width))
+      ? createLine(lineText, endsWord, resizeStyle(style, maxWidth / line.width))
       : line;
   });
 }
 
-function createLineItems({ text, runs }: Line, style: TextStyle, x: number, y: number): TextItem[] {
+function createLineItems(
+  { runs, endsWord }: Line,
+  style: TextStyle,
+  x: number,
+  y: number,
+): TextItem[] {
   const { color, letterSpacing = 0 } = style;
-  const trailingSpace = text.endsWith(' ') ? ' ' : '';
+  const trailingSpace = endsWord ? ' ' : '';
   let runX = x;
   return runs.map((run, index) => {
     const item: TextItem = {

@@ -73,7 +73,7 @@ export interface Header {
   sidebarTop?: number;
 }
 
-export interface PageColumns {
+interface PageColumns {
   isFirstPage: boolean;
   /** `undefined` where the column has no content on this page. */
   main: ColumnPage | undefined;

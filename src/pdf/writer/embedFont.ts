@@ -1,7 +1,8 @@
 import { toByteArray } from 'base64-js';
-import { PDFNumber, PDFString, type PDFContext, type PDFRef } from 'pdf-lib';
+import { PDFString, type PDFContext, type PDFRef } from 'pdf-lib';
 import { getFont, type FontId } from '../fonts/font';
 import type { FontPack } from '../fonts/fontPack';
+import { SerializedObject } from './serializedObject';
 
 const SERIF_FLAG = 2;
 const SYMBOLIC_FLAG = 4;
@@ -10,7 +11,7 @@ const ITALIC_FLAG = 64;
 /** The parts of a font that every document shares. */
 interface FontData {
   pack: FontPack;
-  widths: PDFNumber[];
+  widths: SerializedObject;
   fontFile: Uint8Array;
   cidToGidMap: Uint8Array;
   toUnicode: Uint8Array;
@@ -22,7 +23,7 @@ function getFontData(fontId: FontId): FontData {
   const { pack } = getFont(fontId);
   const data = loadedFontData.get(fontId) ?? {
     pack,
-    widths: pack.advances.map(advance => PDFNumber.of(advance)),
+    widths: new SerializedObject(`[${pack.advances.join(' ')}]`),
     fontFile: toByteArray(pack.streams.fontFile),
     cidToGidMap: toByteArray(pack.streams.cidToGidMap),
     toUnicode: toByteArray(pack.streams.toUnicode),

@@ -1,6 +1,6 @@
 import { mergeUint8Arrays } from 'pdf-lib';
 
-export interface CleanJpeg {
+interface CleanJpeg {
   bytes: Uint8Array;
   /** The EXIF orientation, from 1 (upright) to 8. */
   orientation: number;

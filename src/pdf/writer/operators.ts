@@ -6,13 +6,9 @@ import { createCircle } from '../layout/shapes';
 export const PHOTO_RESOURCE_NAME = 'Photo';
 
 const PATH_OPERATORS = { M: 'm', L: 'l', C: 'c', Z: 'h' };
-/** Each byte as it is written in a literal string, which takes half the space of a hex string. */
-const STRING_BYTES = Array.from({ length: 256 }, (_, byte) =>
-  String.fromCharCode(byte)
-    .replace(/[()\\]/, '\\$&')
-    .replace('\r', '\\r')
-    .replace('\n', '\\n'),
-);
+
+const formattedColors = new Map<string, string>();
+const formattedCids: string[] = [];
 
 export function roundLength(value: number): number {
   return Math.round(value * 100) / 100;
@@ -22,8 +18,6 @@ export function roundLength(value: number): number {
 export function toPdfY(y: number): number {
   return roundLength(PAGE_HEIGHT - y);
 }
-
-const formattedColors = new Map<string, string>();
 
 function formatChannel(hex: string): number {
   return Math.round((parseInt(hex, 16) * 1000) / 255) / 1000;
@@ -48,6 +42,15 @@ function formatPath(path: PathSegment[]): string {
   return operators;
 }
 
+/** Two bytes of a literal string, which takes half the space of a hex string. */
+function formatCid(cid: number): string {
+  formattedCids[cid] ??= String.fromCharCode(Math.floor(cid / 256), cid % 256)
+    .replace(/[()\\]/g, '\\$&')
+    .replace(/\r/g, '\\r')
+    .replace(/\n/g, '\\n');
+  return formattedCids[cid];
+}
+
 function formatKernedGlyphs({ text, font: fontId }: TextItem): string {
   const font = getFont(fontId);
   let glyphs = '';
@@ -58,7 +61,7 @@ function formatKernedGlyphs({ text, font: fontId }: TextItem): string {
     if (kerning !== 0) {
       glyphs += `)${-kerning}(`;
     }
-    glyphs += `${STRING_BYTES[Math.floor(cid / 256)]}${STRING_BYTES[cid % 256]}`;
+    glyphs += formatCid(cid);
     previousCid = cid;
   }
   return `[(${glyphs})]`;

@@ -1,12 +1,14 @@
-import { PDFHexString, PDFName } from 'pdf-lib';
-import type { PDFArray, PDFContext, PDFObject, PDFRef } from 'pdf-lib';
+import { PDFHexString, type PDFContext, type PDFRef } from 'pdf-lib';
 import type { Tag } from '../layout/page';
+import { SerializedObject } from './serializedObject';
 
+/** `entries` and `children` are in PDF syntax. */
 interface StructureElement {
   ref: PDFRef;
+  entries: string;
   /** The page that a bare marked-content id among `children` refers to. */
   pageRef: PDFRef | null;
-  children: PDFArray;
+  children: string[];
 }
 
 /** Builds the logical structure that screen readers and text extractors follow. */
@@ -15,24 +17,22 @@ export class StructureTree {
   private readonly rootRef: PDFRef;
   private readonly documentElement: StructureElement;
   private readonly elements = new Map<Tag, StructureElement>();
-  /** By parent-tree key: the elements of a page's marked content, or of one annotation. */
-  private readonly parents: PDFObject[] = [];
+  /** By parent-tree key: the elements of a page's marked content, or that of one annotation. */
+  private readonly parents: string[] = [];
 
   constructor(context: PDFContext) {
     this.context = context;
     this.rootRef = context.nextRef();
-    const children = context.obj([]);
-    const ref = context.register(context.obj({ S: 'Document', P: this.rootRef, K: children }));
-    this.documentElement = { ref, pageRef: null, children };
+    const entries = `/S/Document/P ${this.rootRef.tag}`;
+    this.documentElement = { ref: context.nextRef(), entries, pageRef: null, children: [] };
   }
 
   /** Adds marked content to the innermost element of `tags`, and returns that element. */
   addContent(tags: readonly Tag[], pageRef: PDFRef, contentId: number): PDFRef {
     const element = this.getElement(tags, pageRef);
+    const isOnElementPage = element.pageRef === pageRef;
     element.children.push(
-      element.pageRef === pageRef
-        ? this.context.obj(contentId)
-        : this.context.obj({ Type: 'MCR', Pg: pageRef, MCID: contentId }),
+      isOnElementPage ? String(contentId) : `<</Type/MCR/Pg ${pageRef.tag}/MCID ${contentId}>>`,
     );
     return element.ref;
   }
@@ -40,21 +40,25 @@ export class StructureTree {
   /** Returns the value of the annotation's `StructParent`. */
   addAnnotation(tags: readonly Tag[], pageRef: PDFRef, annotationRef: PDFRef): number {
     const element = this.getElement(tags, pageRef);
-    element.children.push(this.context.obj({ Type: 'OBJR', Pg: pageRef, Obj: annotationRef }));
-    return this.parents.push(element.ref) - 1;
+    element.children.push(`<</Type/OBJR/Pg ${pageRef.tag}/Obj ${annotationRef.tag}>>`);
+    return this.parents.push(element.ref.tag) - 1;
   }
 
   /** `elementRefs` is indexed by marked-content id. Returns the page's `StructParents`. */
   addPage(elementRefs: PDFRef[]): number {
-    return this.parents.push(this.context.obj(elementRefs)) - 1;
+    return this.parents.push(`[${elementRefs.map(ref => ref.tag).join(' ')}]`) - 1;
   }
 
-  /** Returns the value of the catalog's `StructTreeRoot`. */
-  registerRoot(): PDFRef {
+  /** Call it after the last page. Returns the value of the catalog's `StructTreeRoot`. */
+  register(): PDFRef {
+    for (const { ref, entries, children } of [this.documentElement, ...this.elements.values()]) {
+      this.context.assign(ref, new SerializedObject(`<<${entries}/K[${children.join(' ')}]>>`));
+    }
+    const numberTree = this.parents.map((parent, key) => `${key} ${parent}`).join(' ');
     const root = this.context.obj({
       Type: 'StructTreeRoot',
       K: this.documentElement.ref,
-      ParentTree: { Nums: this.parents.flatMap((parent, key) => [key, parent]) },
+      ParentTree: { Nums: new SerializedObject(`[${numberTree}]`) },
       ParentTreeNextKey: this.parents.length,
     });
     this.context.assign(this.rootRef, root);
@@ -69,13 +73,11 @@ export class StructureTree {
   }
 
   private createElement(tag: Tag, parent: StructureElement, pageRef: PDFRef): StructureElement {
-    const children = this.context.obj([]);
-    const dictionary = this.context.obj({ S: tag.role, P: parent.ref, Pg: pageRef, K: children });
-    if (tag.role === 'Figure') {
-      dictionary.set(PDFName.of('Alt'), PDFHexString.fromText(tag.description));
-    }
-    const element = { ref: this.context.register(dictionary), pageRef, children };
-    parent.children.push(element.ref);
+    const description =
+      tag.role === 'Figure' ? `/Alt${PDFHexString.fromText(tag.description)}` : '';
+    const entries = `/S/${tag.role}/P ${parent.ref.tag}/Pg ${pageRef.tag}${description}`;
+    const element = { ref: this.context.nextRef(), entries, pageRef, children: [] };
+    parent.children.push(element.ref.tag);
     this.elements.set(tag, element);
     return element;
   }

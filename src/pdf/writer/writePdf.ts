@@ -13,7 +13,7 @@ import {
 import { embedPhoto, type EmbeddedPhoto } from './photo';
 import { StructureTree } from './structureTree';
 
-export interface PdfMetadata {
+interface PdfMetadata {
   title: string;
   author: string;
   language: string;
@@ -109,7 +109,7 @@ export async function writePdf(
   const structure = new StructureTree(context);
   const resourcesRef = registerResources(document, pages, photo);
   pages.forEach(page => writePage({ document, structure, resourcesRef, photo }, page));
-  catalog.set(PDFName.of('StructTreeRoot'), structure.registerRoot());
+  catalog.set(PDFName.of('StructTreeRoot'), structure.register());
   catalog.set(PDFName.of('MarkInfo'), context.obj({ Marked: true }));
 
   // Object streams would be deflated in JavaScript, and ticks wait on timers: both double the time.
