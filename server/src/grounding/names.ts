@@ -16,8 +16,11 @@ const RANK_WORDS = createWordSet(`
 /** These complete a title without adding a fact: "Bachelor's degree". */
 const FILLER_WORDS = createWordSet('degree derecesi');
 
+/** Returns the positions of `token` in text order. */
 function findPositions(token: Token, source: WordIndex): WordPosition[] {
-  return getNameStems(token.key).flatMap(stem => source.positionsByWord.get(stem) ?? []);
+  return getNameStems(token.key)
+    .flatMap(stem => source.positionsByWord.get(stem) ?? [])
+    .sort((a, b) => a.wordIndex - b.wordIndex);
 }
 
 export function hasWord(source: WordIndex, token: Token): boolean {
@@ -29,33 +32,56 @@ function isNear(a: WordPosition, b: WordPosition, maxDistance: number): boolean 
   return Math.abs(a.wordIndex - b.wordIndex) <= maxDistance + (isWrapped ? WRAPPED_LINE_GAP : 0);
 }
 
+/** Returns the positions from `firstWordIndex` to `lastWordIndex`, by binary search. */
+function slicePositions(
+  positions: WordPosition[],
+  firstWordIndex: number,
+  lastWordIndex: number,
+): WordPosition[] {
+  function findLowerBound(wordIndex: number): number {
+    let [low, high] = [0, positions.length];
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if ((positions[middle]?.wordIndex ?? Infinity) < wordIndex) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
+  }
+  return positions.slice(findLowerBound(firstWordIndex), findLowerBound(lastWordIndex + 1));
+}
+
 function hasPhrase(source: WordIndex, tokens: Token[], maxGap: number): boolean {
   if (source.positionsByWord.has(tokens.map(token => token.key).join(''))) {
     return true;
   }
-  const hasRank = tokens.some(token => RANK_WORDS.has(token.key));
-  const maxDistance = tokens.length - 1 + (hasRank ? 0 : maxGap);
-  const positionLists = tokens.map(token => findPositions(token, source));
-  if (positionLists.some(positions => positions.length === 0)) {
+  if (!tokens.every(token => hasWord(source, token))) {
     return false;
   }
-  // Some occurrence starts a span of `maxDistance` words that holds every token, in any order.
-  return positionLists
-    .flat()
-    .some(start =>
-      positionLists.every(positions =>
-        positions.some(
-          position => position.wordIndex >= start.wordIndex && isNear(start, position, maxDistance),
-        ),
+  const hasRank = tokens.some(token => RANK_WORDS.has(token.key));
+  const maxDistance = tokens.length - 1 + (hasRank ? 0 : maxGap);
+  const distinctTokens = new Map(tokens.map(token => [token.key, token])).values();
+  const positionLists = Array.from(distinctTokens, token => findPositions(token, source));
+
+  /** True when the span that begins at `start` holds every token, in any order. */
+  function isPhraseStart(start: WordPosition): boolean {
+    const lastWordIndex = start.wordIndex + maxDistance + WRAPPED_LINE_GAP;
+    return positionLists.every(positions =>
+      slicePositions(positions, start.wordIndex, lastWordIndex).some(position =>
+        isNear(start, position, maxDistance),
       ),
     );
+  }
+  return positionLists.some(positions => positions.some(isPhraseStart));
 }
 
 /**
  * True when the words of `name` stand together in `source`, with at most `maxGap` other words among
  * them. Parts between separators ("Kadıköy, İstanbul") may stand apart.
  */
-export function hasName(source: WordIndex, name: string, maxGap: number): boolean {
+export function hasName(source: WordIndex, name: string, maxGap = 0): boolean {
   const parts = name
     .split(PART_SEPARATOR_PATTERN)
     .map(part => tokenizeText(part))

@@ -44,7 +44,6 @@ export function ReviewSection({ section, review, onChange, onOpen }: ReviewSecti
     return null;
   }
 
-  const isChecked = ({ id }: Candidate) => review.checkedIds.has(id);
   const newCandidates = getNewCandidates(review, candidates);
   const firstUnchecked = newCandidates.find(candidate => !isChecked(candidate));
   const isFull = firstUnchecked !== undefined && !hasRoomFor(review, firstUnchecked);
@@ -54,6 +53,10 @@ export function ReviewSection({ section, review, onChange, onOpen }: ReviewSecti
   const duplicateChipCount = chips.filter(
     chip => review.duplicates.has(chip.id) && !isChecked(chip),
   ).length;
+
+  function isChecked({ id }: Candidate) {
+    return review.checkedIds.has(id);
+  }
 
   function toggleCandidate(candidate: Candidate) {
     haptics.playEffect(hasRoomFor(review, candidate) ? 'selection' : 'error');

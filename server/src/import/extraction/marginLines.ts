@@ -30,7 +30,9 @@ export function removePageNumber(text: string): string {
 
 /** Returns the outermost row, if it lies in the margin and apart from the other lines. */
 function findEdgeRow({ height, lines }: PageLines, edge: 'top' | 'bottom'): TextRun[] {
-  const getDepth = (line: TextRun) => (edge === 'top' ? line.baseline : height - line.baseline);
+  function getDepth(line: TextRun): number {
+    return edge === 'top' ? line.baseline : height - line.baseline;
+  }
   const sortedLines = [...lines].sort((first, second) => getDepth(first) - getDepth(second));
   const [outermost] = sortedLines;
   if (!outermost || getDepth(outermost) > height * MARGIN_HEIGHT_RATIO) {
