@@ -28,8 +28,6 @@ const DATE_GAP = 14;
 const PARAGRAPH_GAP = 4;
 /** Longer prose is hard to read with a ragged left edge. */
 const MAX_CENTERED_TEXT_LENGTH = 450;
-/** A list that fills more of a centred column than this stays flush left, like its neighbours. */
-const MAX_CENTERED_LIST_RATIO = 0.86;
 
 /** Each `\n` in `text` starts a paragraph. */
 export function createProse(
@@ -46,19 +44,14 @@ export function createProse(
   return stackBoxes(paragraphs, PARAGRAPH_GAP);
 }
 
-function createBullets(
-  bullets: string[],
-  { body, bulletColor, align }: Column,
-  width: number,
-): Box {
+function createBullets(bullets: string[], { body, bulletColor }: Column, width: number): Box {
   const items = bullets.map(bullet => {
     const text = padBox(createText(bullet, body, width - BULLET_INDENT), { left: BULLET_INDENT });
     const y = text.baseline - getXHeight(body) / 2;
     const marker = createCircle(BULLET_RADIUS + 1, y, BULLET_RADIUS, { fill: bulletColor });
     return tagBox(decorateBox(tagBox(text, { role: 'LBody' }), [marker]), { role: 'LI' });
   });
-  const list = tagBox(stackBoxes(items, BULLET_GAP), { role: 'L' });
-  return list.width < width * MAX_CENTERED_LIST_RATIO ? alignBox(list, width, align) : list;
+  return tagBox(stackBoxes(items, BULLET_GAP), { role: 'L' });
 }
 
 /** The label on the left and the dates on the right, joined by a leader when the label is short. */
