@@ -48,6 +48,19 @@ test('Settings of a subscriber, and account deletion', async ({
   await capture('delete-account-pro');
 });
 
+test('Settings without a cached plan', async ({ page, phone, account, capture, t }) => {
+  await interceptApi(page, 'GET /account', stallRequest);
+  await phone.signIn(account);
+  await pressButton(page, t('settings.title'));
+  await capture('settings-loading');
+
+  await interceptApi(page, 'GET /account', dropRequest);
+  await phone.reopen();
+  await pressButton(page, t('settings.title'));
+  await expect(page.getByText(t('settings.plan.loadFailed'))).toBeVisible();
+  await capture('settings-failed');
+});
+
 test('Account deletion', async ({ page, phone, account, capture, t }) => {
   await account.seedCv('one-page-tr');
   await phone.signIn(account);

@@ -1,4 +1,4 @@
-import { dropRequest, interceptApi } from '../support/apiFaults';
+import { dropRequest, interceptApi, stallRequest } from '../support/apiFaults';
 import { expect, test } from '../support/captureFixtures';
 import { pressButton } from '../support/cvList';
 
@@ -17,6 +17,12 @@ test('Sign-in', async ({ page, phone, account, capture, t }) => {
   await expect(page.getByText(t('signIn.failed'))).toBeVisible();
   await capture('sign-in-failed');
   await stopDropping();
+
+  const stopStalling = await interceptApi(page, 'POST /auth/session', stallRequest);
+  await pressButton(page, t('common.retry'));
+  await capture('sign-in-in-progress');
+  await phone.reopen();
+  await stopStalling();
 
   await phone.signIn(account);
   await account.api.delete(`/dev/users/${account.userId}/sessions`);

@@ -1,6 +1,6 @@
 export const signIn = {
   headline: "A CV you'll be\nglad to send.",
-  description: 'Enter your details once, pick a design and share a clean A4 PDF.',
+  description: 'Enter your details once, pick a design and share a clean A4\u00A0PDF.',
   continueWith: { platform: 'Continue with Apple', google: 'Continue with Google' },
   offline: 'Connect to sign in',
   failed: "We couldn't sign you in.",

@@ -3,7 +3,7 @@ import type { cvList as english } from '../en/cvList';
 export const cvList: typeof english = {
   title: "CV'lerim",
   newCv: 'Yeni CV',
-  offline: 'Çevrimdışısınız. Değişiklikler sonra eşitlenecek.',
+  offline: 'Çevrimdışısınız. Sonra eşitlenecek.',
   refreshFailed: "CV'leriniz yenilenemedi.",
   empty: {
     title: "Henüz CV'niz yok",

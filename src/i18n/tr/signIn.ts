@@ -2,7 +2,7 @@ import type { signIn as english } from '../en/signIn';
 
 export const signIn: typeof english = {
   headline: 'Gönül rahatlığıyla\ngönderilecek bir CV.',
-  description: 'Bilgilerinizi bir kez girin, tasarımı seçin, A4 PDF olarak paylaşın.',
+  description: 'Bilgilerinizi bir kez girin, tasarımı seçin, A4\u00A0PDF olarak paylaşın.',
   continueWith: { platform: 'Apple ile devam et', google: 'Google ile devam et' },
   offline: 'Giriş yapmak için internete bağlanın',
   failed: 'Giriş yapılamadı.',

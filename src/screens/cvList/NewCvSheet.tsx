@@ -34,6 +34,11 @@ export function NewCvSheet({ isOpen, onClose, onCreate }: NewCvSheetProps) {
   // Outlives the form, so that a sheet dragged down by accident reopens with the typed title.
   const typedTitleRef = useRef('');
 
+  // Under reduced motion the sheet reports that it is open one frame before it is drawn there.
+  function focusTitle() {
+    requestAnimationFrame(() => inputRef.current?.focus());
+  }
+
   function handleSubmit(newCv: NewCv) {
     // The button can still be pressed while the sheet slides away.
     if (isOpen) {
@@ -43,12 +48,7 @@ export function NewCvSheet({ isOpen, onClose, onCreate }: NewCvSheetProps) {
   }
 
   return (
-    <Sheet
-      title={t('cvList.newCv')}
-      isOpen={isOpen}
-      onClose={onClose}
-      onOpened={() => inputRef.current?.focus()}
-    >
+    <Sheet title={t('cvList.newCv')} isOpen={isOpen} onClose={onClose} onOpened={focusTitle}>
       <NewCvForm inputRef={inputRef} typedTitleRef={typedTitleRef} onSubmit={handleSubmit} />
     </Sheet>
   );

@@ -77,20 +77,28 @@ function StartModeOption({
   onPress,
 }: StartModeOptionProps) {
   const styles = useThemedStyles(createStyles);
+  const color = isDisabled ? 'mutedText' : 'text';
   return (
     <Touchable
       role="radio"
       aria-label={`${title}, ${hint}`}
       aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      // Not `disabled`, which would dim the hint that gives the reason.
+      aria-disabled={isDisabled}
+      onPress={isDisabled ? undefined : onPress}
+      style={[
+        styles.option,
+        isSelected && styles.selectedOption,
+        isDisabled && styles.disabledOption,
+      ]}
     >
       <View style={styles.icons}>
-        <Icon name={icon} />
+        <Icon name={isDisabled ? 'cloud-offline-outline' : icon} color={color} />
         {isSelected && <Icon name="checkmark-circle" size="medium" color="primary" />}
       </View>
-      <AppText variant="calloutStrong">{title}</AppText>
+      <AppText variant="calloutStrong" color={color}>
+        {title}
+      </AppText>
       <AppText variant="caption" color="mutedText">
         {hint}
       </AppText>
@@ -109,6 +117,7 @@ function createStyles(colors: Colors) {
       borderColor: colors.border,
     },
     selectedOption: { borderColor: colors.primary },
+    disabledOption: { borderColor: colors.mutedSurface, backgroundColor: colors.mutedSurface },
     icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.sm },
   });
 }

@@ -24,6 +24,7 @@ import { useAccountDeletion } from './useAccountDeletion';
 
 /** Keeps the button under the field above the keyboard too. */
 const KEYBOARD_CLEARANCE = SIZE.button + 2 * SPACING.xl;
+const MAX_SPACER_HEIGHT = 280;
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
@@ -88,6 +89,7 @@ export function DeleteAccountScreen() {
           isDisabled={isDeleting}
           onPress={downloadData}
         />
+        <View style={styles.spacer} />
         <View style={styles.confirmation}>
           {!isOnline && (
             <Banner icon="cloud-offline-outline" message={t('deleteAccount.offline')} />
@@ -130,10 +132,7 @@ function getSubmitLabelKey(isDeleting: boolean, hasFailed: boolean) {
 
 const styles = StyleSheet.create({
   text: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
-  confirmation: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    gap: SPACING.md,
-    paddingTop: SPACING.xs,
-  },
+  // Brings the button within thumb reach on a phone, and keeps the form together on a tablet.
+  spacer: { flexGrow: 1, maxHeight: MAX_SPACER_HEIGHT, marginBottom: -SPACING.sm },
+  confirmation: { gap: SPACING.md },
 });

@@ -12,9 +12,7 @@ export function SignInIllustration() {
     <View
       style={styles.area}
       onLayout={({ nativeEvent: { layout } }) =>
-        setFanHeight(
-          Math.min(layout.height, layout.width * FAN_HEIGHT.maxShareOfWidth, FAN_HEIGHT.max),
-        )
+        setFanHeight(Math.min(layout.height, layout.width * FAN_HEIGHT.maxShareOfWidth))
       }
     >
       {/* Out of the flow, so that the fan's height never feeds back into the measured area. */}
@@ -26,6 +24,6 @@ export function SignInIllustration() {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1 },
+  area: { flexGrow: 1, maxHeight: FAN_HEIGHT.max },
   overlay: { position: 'absolute', inset: 0, justifyContent: 'center' },
 });

@@ -82,7 +82,7 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.xl, paddingTop: SPACING.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingTop: SPACING.lg },
   compactContent: { gap: SPACING.lg },
   column: {
     width: '100%',
