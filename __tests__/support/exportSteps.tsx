@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { renderPdf } from '../../src/pdf/renderPdf';
 import { createBillingServer, createSpiedBilling } from './fakePurchases';
@@ -15,7 +15,7 @@ function LoadingPdfView(props) {
 
 function LoadedPdfView(props) {
   const { onLoad } = props;
-  useEffect(() => onLoad(), [onLoad]);
+  useLayoutEffect(() => onLoad(), [onLoad]);
   return <LoadingPdfView {...props} />;
 }
 

@@ -23,7 +23,7 @@ export const paywall: typeof english = {
       message: 'Tüm şablonlar, daha çok günlük hak.',
     },
   },
-  expiredOn: 'Aboneliğiniz {{date}} tarihinde sona erdi.',
+  expiredOn: 'Aboneliğiniz {{date}} günü bitti.',
   comparison: {
     free: 'Ücretsiz',
     templates: 'Paylaşılabilen şablon',
@@ -62,7 +62,7 @@ export const paywall: typeof english = {
     purchaseFailed: 'Satın alma tamamlanamadı. Tekrar deneyin.',
     restoreFailed: 'Mağazaya ulaşılamadı. Tekrar deneyin.',
     nothingToRestore: 'Bu mağaza hesabında geri yüklenecek bir satın alım yok.',
-    expired: 'Önceki aboneliğiniz sona ermiş. Yeniden başlamak için bir plan seçin.',
+    expired: 'Önceki aboneliğiniz sona ermiş. Yeni bir plan seçebilirsiniz.',
     unconfirmed: 'Ödemeniz alındı ancak Pro henüz etkinleşmedi. Yeniden ödeme yapmanız gerekmez.',
     unreachable: 'Önceki satın alımınız kontrol edilemedi. Birazdan tekrar deneyin.',
     inUse: 'Bu satın alım başka bir Sayfa hesabına ait. Kullanmak için o hesapla giriş yapın.',

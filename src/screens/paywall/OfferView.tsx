@@ -20,7 +20,7 @@ import { useCheckout } from './useCheckout';
 import type { PlanOffer } from './usePlans';
 import { useReasonText } from './useReasonText';
 
-/** Below this usable height the text is set smaller, so that the plans show without scrolling. */
+/** Below this usable height the text is smaller and the plans come first, where no banner hides them. */
 const COMPACT_HEIGHT = 680;
 /** What everything but the illustration needs at the default text size. */
 const RESERVED_HEIGHT = { compact: 490, regular: 590 };
@@ -46,6 +46,7 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
   const usableHeight = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
   const isCompact = usableHeight < COMPACT_HEIGHT;
   const spareHeight = usableHeight - RESERVED_HEIGHT[isCompact ? 'compact' : 'regular'];
+  const comparison = allowances && <PlanComparison allowances={allowances} isCompact={isCompact} />;
 
   return (
     <PaywallLayout
@@ -69,7 +70,7 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
           {message}
         </AppText>
       </View>
-      {allowances && <PlanComparison allowances={allowances} isCompact={isCompact} />}
+      {!isCompact && comparison}
       <View style={styles.plans}>
         {offer.status === 'loading' && <PlanPickerSkeleton />}
         {offer.status === 'failed' && isOnline && (
@@ -94,6 +95,7 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
           </>
         )}
       </View>
+      {isCompact && comparison}
     </PaywallLayout>
   );
 }
