@@ -15,7 +15,7 @@ export async function flushPendingWork() {
 }
 
 /** Starts the app on `services`, which hold the phone's storage. */
-export async function launchApp(services) {
+async function launchApp(services) {
   render(<App services={services} />);
   await flushPendingWork();
 }
@@ -60,7 +60,7 @@ export async function setOnline(services, isOnline: boolean) {
 }
 
 /** A card's accessible name is its title, a comma, and its details. */
-export function getCvCardName(title: string): RegExp {
+function getCvCardName(title: string): RegExp {
   return new RegExp(`^${title.replace(/[^\p{L}\p{N} ]/gu, character => `[${character}]`)},`, 'u');
 }
 
