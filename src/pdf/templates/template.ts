@@ -43,7 +43,7 @@ export interface Column {
   /** The space to the left of `x` for headings or dates. */
   gutterWidth?: number;
   sections: SectionId[];
-  /** Centres the summary, entries and inline lists. Short bullets are centred as one block. */
+  /** Centres the summary, entries and inline lists. Bullets stay flush left. */
   align?: 'center';
   body: TextStyle;
   title: TextStyle;
