@@ -43,6 +43,6 @@ function createStyles(colors: Colors) {
       borderColor: colors.border,
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
   });
 }
