@@ -63,7 +63,12 @@ export function selectSyncStatus(state: RootState, cvId: string): SyncStatus {
   return hasQueuedMutation(record) || hasPhotoToUpload ? 'pending' : 'synced';
 }
 
-/** `unsyncedCount` counts the listed CVs that a sign-out would lose changes of. */
+/** The CVs whose save, photo or deletion a sign-out would lose. */
+export function selectUnsyncedChangeCount(state: RootState): number {
+  return selectRecords(state).filter(({ id }) => selectSyncStatus(state, id) !== 'synced').length;
+}
+
+/** What a deletion erases. `unsyncedCount` is the part of `cvCount` that the server lacks. */
 export const selectDataCounts = createSelector(
   [
     (state: RootState) => selectCvList(state).length,
