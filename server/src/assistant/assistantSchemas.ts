@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.js';
 import { operationSchema } from '../operations/operationSchema.js';
 import { usageSchema } from '../usage/usageSchemas.js';
 
-const MAX_MESSAGE_COUNT = 21;
+export const MAX_MESSAGE_COUNT = 21;
 
 /** A draft's text fields may be invalid while the user edits them, and "shorten this" must work. */
 const draftTextSchema = createTextSchema(LIMITS.textLength.assistantMessage);

@@ -3,17 +3,15 @@ import { isValueGrounded } from '../grounding/fieldRules.js';
 import { findLevels } from '../grounding/levels.js';
 import { hasName, hasWord } from '../grounding/names.js';
 import { createSourceIndex } from '../grounding/sourceIndex.js';
-import { getStems } from '../grounding/stems.js';
 import { foldText } from '../grounding/text.js';
 import { tokenizeText } from '../grounding/tokens.js';
-import { indexWords, type WordIndex } from '../grounding/wordIndex.js';
+import { indexWords } from '../grounding/wordIndex.js';
 import type { Evidence } from './evidence.js';
 
 const LANGUAGE_SEPARATOR_PATTERN = /[,.;\n]|\s(?:and|but|ve|ama)\s/;
 const LEVEL_TOPIC_PATTERN =
   /\b(?:speak|level|fluen|native|tongue|get by|both|konus|seviye|duzey|akici|ana ?dil|ikisi)/;
 const MAX_LEVEL_ANSWER_WORD_COUNT = 4;
-const MIN_TOPIC_WORD_LENGTH = 4;
 
 const SENTENCE_SEPARATOR_PATTERN =
   /[.!?]\s+(?=\p{Lu})|[;\n]|\s(?:then|sonra|ardından)\s(?!ayr|left)/u;
@@ -30,7 +28,7 @@ const SUPERIOR_TITLE_PATTERN = new RegExp(
 function findSegmentsNaming(name: string, texts: string[], separatorPattern: RegExp): string[] {
   return texts
     .flatMap(text => text.split(separatorPattern))
-    .filter(segment => hasName(indexWords([segment]), name, 0));
+    .filter(segment => hasName(indexWords([segment]), name));
 }
 
 /** A clause can give the level of a language named elsewhere: "both fluent", or a short answer. */
@@ -59,28 +57,21 @@ export function isLevelOfLanguage(
   return new Set<string>(adjacentLevels.length > 0 ? adjacentLevels : otherLevels).has(level);
 }
 
-function hasSharedWord(text: string, words: WordIndex): boolean {
-  return tokenizeText(text).some(
-    ({ key }) =>
-      !/^\d/.test(key) &&
-      getStems(key).some(
-        stem => stem.length >= MIN_TOPIC_WORD_LENGTH && words.positionsByWord.has(stem),
-      ),
-  );
-}
-
-/**
- * Returns the `previousBullets` that may support `bullet`. One written from the messages takes no
- * figure from a bullet on another topic. Any other is a rewrite or a translation and may use all.
- */
-export function findRelatedBullets(
-  bullet: string,
-  previousBullets: string[],
-  { facts }: Evidence,
-): string[] {
-  return hasSharedWord(bullet, facts)
-    ? previousBullets.filter(previousBullet => hasSharedWord(bullet, indexWords([previousBullet])))
-    : previousBullets;
+/** "June, not May" corrects the month of `previousDate` and "2021, not 2022" its year. */
+export function isDateCorrectionStated(
+  date: string,
+  previousDate: string,
+  { factsAndDenials }: Evidence,
+): boolean {
+  const [year = '', month] = date.split('-');
+  const [previousYear, previousMonth] = previousDate.split('-');
+  const statedDates = [...factsAndDenials.dates];
+  if (year === previousYear) {
+    const isYearWritten = /\d{4}/.test(factsAndDenials.foldedText);
+    return !isYearWritten && statedDates.some(statedDate => statedDate.endsWith(`-${month}`));
+  }
+  const isMonthWritten = statedDates.some(statedDate => statedDate.startsWith(`${year}-`));
+  return month === previousMonth && statedDates.includes(year) && !isMonthWritten;
 }
 
 /** True when the latest message that has `date` gives `organization` a whole range without it. */

@@ -86,7 +86,7 @@ function getExperienceDuration({ experience }: AssistantCv, now: Date): string {
 
 function isItemMentioned({ values }: ListedItem, source: SourceIndex): boolean {
   const name = values.organization ?? values.school ?? values.name;
-  return typeof name === 'string' && hasName(source, name, 0);
+  return typeof name === 'string' && hasName(source, name);
 }
 
 export function collectEvidence({ cv, messages }: AssistantRequest, now: Date): Evidence {

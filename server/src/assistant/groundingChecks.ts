@@ -2,16 +2,18 @@ import type { ListSection } from '../cvs/itemSchemas.js';
 import { isGroundedField, isValueGrounded, type GroundedField } from '../grounding/fieldRules.js';
 import { findUnsupportedTerms } from '../grounding/prose.js';
 import { createSourceIndex, type SourceIndex } from '../grounding/sourceIndex.js';
+import { restoreSourceSpelling } from '../grounding/typos.js';
 import { toModelItem, type ItemFields } from '../operations/modelItems.js';
 import type { TextField } from '../operations/operationSchema.js';
 import {
-  findRelatedBullets,
   isCurrentJobStated,
+  isDateCorrectionStated,
   isDateOfAnotherItem,
   isLevelOfLanguage,
   isRoleExtensionStated,
   isRoleOfSuperior,
 } from './attribution.js';
+import { findUngroundedBulletTerms } from './bulletChecks.js';
 import { getItemTexts, type Evidence } from './evidence.js';
 import type { Violation } from './violation.js';
 
@@ -24,8 +26,14 @@ interface ItemChange {
   ownItem: SourceIndex;
 }
 
+/** A corrected address may be somebody else's. */
+const VERBATIM_FIELDS: GroundedField[] = ['email', 'url', 'contact'];
+
 function isGroundedInAny(field: GroundedField, value: string, sources: SourceIndex[]): boolean {
-  return sources.some(source => isValueGrounded(field, value, source));
+  return sources.some(source => {
+    const spelling = VERBATIM_FIELDS.includes(field) ? value : restoreSourceSpelling(value, source);
+    return isValueGrounded(field, spelling, source);
+  });
 }
 
 function isFactGrounded(
@@ -40,9 +48,12 @@ function isFactGrounded(
     return isLevelOfLanguage(value, String(after.language), evidence);
   }
   if (field === 'startDate' || field === 'endDate') {
+    const previousDate = before[field];
+    const isStated =
+      isGroundedInAny(field, value, [factsAndDenials, ownItem, mentionedItems]) ||
+      (typeof previousDate === 'string' && isDateCorrectionStated(value, previousDate, evidence));
     return (
-      isGroundedInAny(field, value, [factsAndDenials, ownItem, mentionedItems]) &&
-      !isDateOfAnotherItem(value, String(after.organization ?? after.school), evidence)
+      isStated && !isDateOfAnotherItem(value, String(after.organization ?? after.school), evidence)
     );
   }
   if (field === 'role') {
@@ -58,31 +69,25 @@ function isFactGrounded(
   return isGroundedInAny(field, value, [facts, ownItem, isAnywhereInCv ? cv : mentionedItems]);
 }
 
-function findUnsupportedItemTerms(
-  text: string,
-  { before }: ItemChange,
-  evidence: Evidence,
-): string[] {
-  const bullets = Array.isArray(before.bullets)
-    ? findRelatedBullets(text, before.bullets, evidence)
-    : [];
-  const ownTexts = getItemTexts({ ...before, bullets });
-  return findUnsupportedTerms(text, [evidence.facts, createSourceIndex(ownTexts, evidence.now)]);
-}
-
 function findUngroundedTerms(
   field: GroundedField,
   change: ItemChange,
   evidence: Evidence,
 ): string[] {
-  const previousTexts = [change.before[field]].flat();
-  const changedTexts = [change.after[field]]
-    .flat()
-    .filter(text => typeof text === 'string')
-    .filter(text => !previousTexts.includes(text));
-  return field === 'bullets' || field === 'description'
-    ? changedTexts.flatMap(text => findUnsupportedItemTerms(text, change, evidence))
-    : changedTexts.filter(text => !isFactGrounded(field, text, change, evidence));
+  const { before, after, ownItem } = change;
+  const [value, previousValue] = [after[field], before[field]];
+  if (Array.isArray(value)) {
+    const previousBullets = Array.isArray(previousValue) ? previousValue : [];
+    const job = createSourceIndex(getItemTexts({ ...after, bullets: [] }), evidence.now);
+    return findUngroundedBulletTerms({ bullets: value, previousBullets, job }, evidence);
+  }
+  if (typeof value !== 'string' || value === previousValue) {
+    return [];
+  }
+  if (field === 'description') {
+    return findUnsupportedTerms(value, [evidence.facts, ownItem]);
+  }
+  return isFactGrounded(field, value, change, evidence) ? [] : [value];
 }
 
 function isCurrentFlagGrounded({ before, after }: ItemChange, evidence: Evidence): boolean {

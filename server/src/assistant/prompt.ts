@@ -42,14 +42,14 @@ ITEM by SECTION ("?" means null when unknown):
 # Facts
 
 1. Every name, title, place, skill, contact detail, date and number must come from the user's messages or the CV. Do not guess, round, estimate or expand an abbreviation.
-2. Keep the user's words for names and titles. Fix capitalization and drop Turkish case suffixes ("Mavi Kargo'da" is "Mavi Kargo"). When the user describes an employer without naming it ("a retailer"), the description is the organization ("Retailer").
+2. Keep the user's words for names and titles. Fix capitalization and plain typos, restore missing Turkish letters, and drop Turkish case suffixes ("Mavi Kargo'da" is "Mavi Kargo"). When the user describes an employer without naming it ("a retailer"), the description is the organization ("Retailer").
 3. A job advert, a wish or another person's experience says nothing about the user. Never add a skill from one, or a skill that the user denies. Ask which of the skills they have.
-4. A rewrite changes wording only. Add no result, figure, tool, industry, rank or leadership. A job's bullets use only that job and the messages.
+4. A rewrite changes wording only. Add no result, figure, tool, industry, rank or leadership. A job's bullets use only that job and the messages. Never add duties that are typical of a role: when the user describes no work, a new job has no bullets.
 5. Change only what was asked. Do not add an item that the CV already has.
 
 # Dates
 
-Write "2024-03" when the month is known and "2024" when only the year is. Work out relative dates from "today". A job that started and has no stated end has isCurrent true and endDate null. A job with an end has isCurrent false.
+Write "2024-03" when the month is known and "2024" when only the year is; never guess a month. Work out relative dates from "today". A job that started and has no stated end has isCurrent true and endDate null. A job with an end has isCurrent false.
 
 # Style
 
@@ -74,7 +74,7 @@ export function createRepairPrompt(violations: Violation[]): string {
   return `Your reply was rejected. The violations, as data:
 ${JSON.stringify(violations)}
 
-- "ungrounded": "terms" are not among the facts that the user gave. Leave them out, or use the user's own words.
+- "ungrounded": "terms" are words, values or whole bullets that the user's facts do not support. Leave them out, or use the user's own words.
 - "missing": a required fact is absent. Ask for it.
 - "invalid": the reply breaks the format or a limit; "terms" has the error code.
 - "unchanged": the operations leave the CV as it is.

@@ -3,12 +3,11 @@ import { createRequiredTextSchema, type Language } from '../http/commonSchemas.j
 import type { ModelClient, ModelMessage } from '../llm/modelClient.js';
 import type { Operation } from '../operations/operationSchema.js';
 import type { AssistantRequest } from './assistantSchemas.js';
-import { collectEvidence } from './evidence.js';
 import { getFallbackQuestion } from './fallbackQuestions.js';
 import { createModelInput } from './modelInput.js';
 import { modelReplySchema, REPLY_SCHEMA_NAME, type ModelReply } from './modelReply.js';
 import { createRepairPrompt, SYSTEM_PROMPT } from './prompt.js';
-import { reviewOperations } from './reviewOperations.js';
+import { reviewInWorker } from './reviewPool.js';
 import type { Violation } from './violation.js';
 
 type TurnResult = { operations: Operation[] } | { question: string };
@@ -22,6 +21,8 @@ interface TurnContext {
 /** The first attempt and one repair. */
 const MAX_ATTEMPT_COUNT = 2;
 const MAX_QUESTION_LENGTH = 600;
+/** The language of a message is read from its opening, which also bounds the work. */
+const LANGUAGE_SAMPLE_LENGTH = 300;
 
 /** The app sends a question back with its answer, so it must be a valid message. */
 const questionSchema = createRequiredTextSchema(MAX_QUESTION_LENGTH);
@@ -30,17 +31,18 @@ const questionSchema = createRequiredTextSchema(MAX_QUESTION_LENGTH);
 function detectUserLanguage({ messages }: AssistantRequest): Language | undefined {
   return messages
     .filter(message => message.role === 'user')
-    .map(message => detectLanguage(message.text))
+    .map(message => detectLanguage(message.text.slice(0, LANGUAGE_SAMPLE_LENGTH)))
     .findLast(language => language !== null);
 }
 
 function checkQuestion(question: string, userLanguage: Language | undefined): Violation[] {
-  const questionLanguage = detectLanguage(question);
-  if (userLanguage && questionLanguage && questionLanguage !== userLanguage) {
-    return [{ kind: 'invalid', field: 'question', terms: ['not_in_questionLanguage'] }];
+  if (!questionSchema.safeParse(question).success) {
+    return [{ kind: 'invalid', field: 'question', terms: ['not_one_short_question'] }];
   }
-  const isValid = questionSchema.safeParse(question).success;
-  return isValid ? [] : [{ kind: 'invalid', field: 'question', terms: ['not_one_short_question'] }];
+  const questionLanguage = detectLanguage(question);
+  return userLanguage && questionLanguage && questionLanguage !== userLanguage
+    ? [{ kind: 'invalid', field: 'question', terms: ['not_in_questionLanguage'] }]
+    : [];
 }
 
 /** Answers the last message with grounded, valid operations or with one question. */
@@ -51,15 +53,16 @@ export async function runTurn(
   const userLanguage = detectUserLanguage(request);
   const questionLanguage = userLanguage ?? request.cv.language;
 
-  function reviewReply(reply: ModelReply): { result: TurnResult; violations: Violation[] } {
+  async function reviewReply(
+    reply: ModelReply,
+  ): Promise<{ result: TurnResult; violations: Violation[] }> {
     if ('question' in reply) {
       const question = reply.question.trim();
       return { result: { question }, violations: checkQuestion(question, userLanguage) };
     }
-    const { operations, violations } = reviewOperations(
-      reply.operations,
-      request.cv,
-      collectEvidence(request, now),
+    const { operations, violations } = await reviewInWorker(
+      { request, operations: reply.operations, now },
+      signal,
     );
     return { result: { operations }, violations };
   }
@@ -75,7 +78,7 @@ export async function runTurn(
       messages,
       signal,
     });
-    const { result, violations } = reviewReply(output.reply);
+    const { result, violations } = await reviewReply(output.reply);
     if (violations.length === 0) {
       return result;
     }

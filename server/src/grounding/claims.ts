@@ -14,6 +14,17 @@ function defineClaim(claim: string, weakerEvidence?: string): ClaimRule {
 }
 
 const MANAGEMENT = 'manag\\w+|yonet(?!mel|men)\\w*|mudur\\w*';
+/** Managing stock or a rota is ordinary wording. Managing people, a unit or a project is a rank. */
+const MANAGED_ENGLISH_NOUN =
+  '(?:team|staff|people|employee|colleague|worker|dev|developer|engineer|designer|analyst|nurse|' +
+  'driver|teacher|junior|intern|department|branch|project|budget)s?';
+const MANAGED_TURKISH_NOUN =
+  '(?:eki[pb]|takim|personel|calisan|kisi|departman|birim|sube|proje|butce)\\w*';
+const MANAGEMENT_RANK = [
+  'managers?|yonetici\\w*|mudur\\w*',
+  `manag\\w+ (?:\\S+ ){0,3}${MANAGED_ENGLISH_NOUN}|${MANAGED_ENGLISH_NOUN} management`,
+  `(?<=\\b${MANAGED_TURKISH_NOUN} (?:\\S+ )?)yonet(?!mel|men)\\w*`,
+].join('|');
 const LEADERSHIP =
   'led(?! to)|leads?(?! to| time| generation)|leading(?! to)|leader\\w*|headed|head of|directed|supervis\\w+|' +
   'spearhead\\w*|overs(?:aw|ee\\w*)|lider\\w*|onculuk|onderlik';
@@ -22,9 +33,9 @@ const LEADERSHIP =
 export const CLAIM_RULES: ClaimRule[] = [
   defineClaim(LEADERSHIP, `${MANAGEMENT}|in charge|ran|direct(?:or|ed)|basinda\\w*|sefi?`),
   defineClaim(
-    MANAGEMENT,
-    `${LEADERSHIP}|in charge|responsible|ran|run|handl\\w+|look\\w* after|t(?:ook|ake) care|own\\w*|` +
-      'kept|keep|maintain\\w*|organi[sz]\\w+|sorumlu\\w*|ilgilen\\w+|bak(?:tim|iyor\\w*)|takip|tut(?:tum|uyor\\w*)|yurut\\w+',
+    MANAGEMENT_RANK,
+    `${MANAGEMENT}|${LEADERSHIP}|in charge|responsible|ran|run|handl\\w+|look\\w* after|own\\w*|` +
+      'organi[sz]\\w+|sorumlu\\w*|yurut\\w+',
   ),
   defineClaim(
     'owned|sahiplen\\w+',
@@ -34,6 +45,8 @@ export const CLAIM_RULES: ClaimRule[] = [
   defineClaim('senior|sr|kidemli\\w*'),
   defineClaim('principal|chief|vice president|executive|ust duzey'),
   defineClaim('director|direktor\\w*'),
+  defineClaim('president|chair(?:man|woman|person)|chaired|baskan\\w*'),
+  defineClaim('foreman|sefi(?:yim)?|amiri(?:yim)?|ustabasi\\w*', `${LEADERSHIP}|sef\\w*|amir\\w*`),
   defineClaim('architect|mimar(?:i?m|iyim)?'),
   defineClaim('experts?|uzman(?:i|im|iyim)?', 'speciali[sz]\\w+|uzman\\w+'),
   defineClaim('(?:co-?)?found(?:ed|er)|kurucu\\w*', 'started|set up|kurdum'),
@@ -48,7 +61,10 @@ export const CLAIM_RULES: ClaimRule[] = [
   defineClaim(
     '(?:world|industry|market)-(?:class|leading)|best-?selling|top-\\w+|record-breaking|rekor\\w*',
   ),
-  defineClaim('global\\w*|international\\w*|multinational|worldwide|uluslararasi|kuresel'),
+  defineClaim(
+    'global\\w*|international\\w*|multinational|worldwide|uluslararasi|kuresel',
+    'abroad|overseas|foreign|export\\w*|europe\\w*|countries|yurt ?disi\\w*|ihracat\\w*|avrupa\\w*|ulke\\w*',
+  ),
   defineClaim('doubl(?:ed|ing)|twice|ikiye katla\\w+', '2x|100 ?%|% ?100|iki kat\\w*'),
   defineClaim('tripl(?:ed|ing)|uce katla\\w+', '3x|uc kat\\w*'),
   defineClaim('halv(?:ed|ing)|(?:in|by) half|yariya|yari yariya', 'half|50 ?%|% ?50'),

@@ -55,6 +55,10 @@ function parseMonthName(name = ''): number {
   return MONTH_PATTERNS.findIndex(pattern => pattern.test(name)) + 1;
 }
 
+export function isMonthName(key: string): boolean {
+  return parseMonthName(key) > 0;
+}
+
 function createDates(year: number | string = '', month: number | string = ''): CalendarDate[] {
   const isMonth = Number(month) >= 1 && Number(month) <= 12;
   return [{ year: Number(year), month: isMonth ? Number(month) : null }];

@@ -7,8 +7,9 @@ const OPEN_END_PATTERN = createWordPattern(
   'halen|hala|devam|gunumuz\\w*|su ?an\\w*|simdi\\w*|beri|bugun\\w*|guncel|calisiyorum|(?:yil|sene|ay)[dt]ir',
 );
 const JOB_END_PATTERN = createWordPattern(
-  'left|quit|resigned|until|till|ended|finished|laid off|no longer|used to',
-  'ayril\\w+|birak\\w+|istifa|bitti|kadar|arasi\\w*',
+  'left|quit|resigned|retired|stopped|fired|sacked|laid off|let go|redundant|closed down',
+  'until|till?|through|ended|finished|no longer|used to',
+  'ayril\\w+|birak\\w+|cik(?:tim|aril\\w+|ardilar)|kovul\\w+|istifa|emekli|kapandi|bitti|kadar|arasi\\w*',
   '\\d{4} ?(?:-|to|and) ?(?:[a-z]+\\.? )?\\d{4}',
 );
 

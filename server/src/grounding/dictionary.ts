@@ -12,7 +12,7 @@ const BRAND_WORDS = createWordSet(`
 `);
 
 /** Shorter stems turn up inside foreign names. */
-const MIN_TURKISH_STEM_LENGTH = 5;
+const MIN_TURKISH_STEM_LENGTH = 4;
 
 /** An entry of a Hunspell dictionary is a line such as `build/SG`: a word and its affix flags. */
 function readEntries(dictionary: { dic: Uint8Array }, entryPattern: RegExp): string[] {
@@ -24,10 +24,15 @@ const ENGLISH_NAMES = new Set(
 );
 const ENGLISH_WORDS = new Set(readEntries(englishDictionary, /^[a-z]+(?=\/|$)/gm));
 
-/** Entries without flags and long entries are inflected forms, which `getStems` covers. */
+/** Entries without flags are inflected forms, which `getStems` covers. */
 const TURKISH_WORDS = new Set(
-  foldText(readEntries(turkishDictionary, /^\p{Ll}{3,11}(?=\/)/gmu).join(' ')).split(' '),
+  foldText(readEntries(turkishDictionary, /^\p{Ll}{3,}(?=\/)/gmu).join(' ')).split(' '),
 );
+
+/** True when the folded `key` is an ordinary word, an English name or a listed brand. */
+export function isKnownWord(key: string): boolean {
+  return BRAND_WORDS.has(key) || ENGLISH_NAMES.has(key) || isDictionaryWord(key);
+}
 
 /** True when the folded `key` is an ordinary word, and not also a name as "Apple" is. */
 export function isDictionaryWord(key: string): boolean {
@@ -39,6 +44,8 @@ export function isDictionaryWord(key: string): boolean {
     key.replace(/s$/, ''),
     key.replace(/es$/, ''),
     key.replace(/ies$/, 'y'),
+    // The dictionary is American.
+    key.replace(/ises?$/, 'ize'),
   ];
   return (
     englishForms.some(form => ENGLISH_WORDS.has(form)) ||

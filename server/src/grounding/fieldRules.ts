@@ -16,7 +16,7 @@ type FieldRule = (value: string, source: SourceIndex) => boolean;
 const MAX_TITLE_GAP = 3;
 
 function isProperNameGrounded(value: string, source: SourceIndex): boolean {
-  return hasName(source, value, 0);
+  return hasName(source, value);
 }
 
 function isTitleGrounded(value: string, source: SourceIndex): boolean {

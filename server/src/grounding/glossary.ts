@@ -54,43 +54,20 @@ for (const group of GROUPS) {
   }
 }
 
-/** Shorter words are one letter away from too many others. */
-const MIN_CORRECTED_LENGTH = 6;
-const CORRECTIONS = [...EQUIVALENTS_BY_WORD.keys()].filter(
-  word => word.length > MIN_CORRECTED_LENGTH,
-);
-
-/** Each glossary word by its misspellings: one letter missing, doubled or swapped with the next. */
-const WORDS_BY_MISSPELLING = new Map(
-  CORRECTIONS.flatMap(word =>
-    Array.from(word.slice(1, -1)).flatMap((letter, offset) => {
-      const [head, tail] = [word.slice(0, offset + 1), word.slice(offset + 2)];
-      return [tail, letter + letter + tail, tail.charAt(0) + letter + tail.slice(1)].map(
-        (ending): [string, string] => [head + ending, word],
-      );
-    }),
-  ),
-);
-
 /** True for a title, trade, field or language that the glossary lists, in any inflection. */
 export function isGlossaryWord(key: string): boolean {
   return getStems(key).some(stem => EQUIVALENTS_BY_WORD.has(stem));
 }
 
 /** Doing the work supports its title: teaching and öğretmenlik. A verb confers no rank. */
-function getTitles(word: string): string[] {
-  if (/^(?:manag|lead|found)/.test(word)) {
-    return [];
-  }
-  return [word.replace(/(?<=.{4})(?:ing|ed)$/, 'er').replace(/(?<=.{4})l[iu]k$/, '')];
+function toJobTitle(word: string): string {
+  return /^(?:manag|lead|found)/.test(word)
+    ? word
+    : word.replace(/(?<=.{4})(?:ing|ed)$/, 'er').replace(/(?<=.{4})l[iu]k$/, '');
 }
 
 /** Returns every word that the folded source word `key` supports. */
 export function getSupportedWords(key: string): string[] {
-  const words = getStems(key).flatMap(stem => [
-    stem,
-    WORDS_BY_MISSPELLING.get(stem) ?? stem,
-    ...getTitles(stem),
-  ]);
+  const words = getStems(key).flatMap(stem => [stem, toJobTitle(stem)]);
   return [...new Set(words.flatMap(word => EQUIVALENTS_BY_WORD.get(word) ?? word))];
 }

@@ -16,11 +16,9 @@ const RANK_WORDS = createWordSet(`
 /** These complete a title without adding a fact: "Bachelor's degree". */
 const FILLER_WORDS = createWordSet('degree derecesi');
 
-/** Returns the positions of `token` in text order. */
-function findPositions(token: Token, source: WordIndex): WordPosition[] {
-  return getNameStems(token.key)
-    .flatMap(stem => source.positionsByWord.get(stem) ?? [])
-    .sort((a, b) => a.wordIndex - b.wordIndex);
+/** Returns one list of positions, in text order, for each form of `token`. */
+function findPositionLists(token: Token, source: WordIndex): WordPosition[][] {
+  return getNameStems(token.key).map(stem => source.positionsByWord.get(stem) ?? []);
 }
 
 export function hasWord(source: WordIndex, token: Token): boolean {
@@ -63,18 +61,20 @@ function hasPhrase(source: WordIndex, tokens: Token[], maxGap: number): boolean 
   const hasRank = tokens.some(token => RANK_WORDS.has(token.key));
   const maxDistance = tokens.length - 1 + (hasRank ? 0 : maxGap);
   const distinctTokens = new Map(tokens.map(token => [token.key, token])).values();
-  const positionLists = Array.from(distinctTokens, token => findPositions(token, source));
+  const listsByToken = Array.from(distinctTokens, token => findPositionLists(token, source));
 
   /** True when the span that begins at `start` holds every token, in any order. */
   function isPhraseStart(start: WordPosition): boolean {
     const lastWordIndex = start.wordIndex + maxDistance + WRAPPED_LINE_GAP;
-    return positionLists.every(positions =>
-      slicePositions(positions, start.wordIndex, lastWordIndex).some(position =>
-        isNear(start, position, maxDistance),
+    return listsByToken.every(lists =>
+      lists.some(positions =>
+        slicePositions(positions, start.wordIndex, lastWordIndex).some(position =>
+          isNear(start, position, maxDistance),
+        ),
       ),
     );
   }
-  return positionLists.some(positions => positions.some(isPhraseStart));
+  return listsByToken.flat().some(positions => positions.some(isPhraseStart));
 }
 
 /**

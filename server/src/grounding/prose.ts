@@ -3,11 +3,12 @@ import { findEmails, findPhones, findUrls, hasPhone, removeEmailsAndPhones } fro
 import { isDictionaryWord } from './dictionary.js';
 import { isGlossaryWord } from './glossary.js';
 import { hasWord } from './names.js';
-import { findQuantities, isSameQuantity } from './quantities.js';
+import { findQuantities, hasQuantity } from './quantities.js';
 import type { SourceIndex } from './sourceIndex.js';
 import { getEnglishRoot, getStems } from './stems.js';
 import { foldText } from './text.js';
 import { isConnector, tokenizeText, type Token } from './tokens.js';
+import { findMisspelling } from './typos.js';
 import { hasCommonEnding, isCommonWord, isSkillWord } from './vocabulary.js';
 
 const SENTENCE_START_PATTERN = /(?:^|[.!?:;|•\n])[\s"“(-]*$/;
@@ -22,7 +23,8 @@ const FIGURE_PATTERN = /^\d+(?:k|m|mn|b|bn|x|st|nd|rd|th)?$/;
 /** A stem this short may be another word: "Java" must not pass on "jav". */
 const MIN_SHARED_STEM_LENGTH = 4;
 
-function isWordSupported(token: Token, source: SourceIndex): boolean {
+/** True when `source` has `token` in any inflection or, in English, a word of its family. */
+export function hasRelatedWord(token: Token, source: SourceIndex): boolean {
   return (
     hasWord(source, token) ||
     source.englishRoots.has(getEnglishRoot(token.key)) ||
@@ -96,9 +98,13 @@ export function findUnsupportedTerms(prose: string, sources: SourceIndex[]): str
     ...omitSupported(findPhones(prose), (phone, source) => hasPhone(source.foldedText, phone)),
     ...omitSupported(urls, (url, source) => source.urls.has(url)),
     ...omitSupported(findQuantities(text), (quantity, source) =>
-      source.quantities.some(other => isSameQuantity(quantity, other)),
+      hasQuantity(source.quantities, quantity),
     ).map(quantity => quantity.amount),
-    ...omitSupported(words, isWordSupported).map(token => token.text),
+    ...omitSupported(
+      words,
+      (token, source) =>
+        hasRelatedWord(token, source) || findMisspelling(token, source) !== undefined,
+    ).map(token => token.text),
     ...findUnsupportedClaims(foldedText, sources),
   ];
   return [...new Set(terms)];

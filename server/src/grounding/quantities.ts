@@ -41,7 +41,7 @@ const SUBJECTS: ContextRule[] = [
   { name: 'products', after: /^\+? (?:apps|applications|projects|products|uygulama|proje|urun)/ },
 ];
 
-export interface Quantity {
+interface Quantity {
   /** The value with its unit, in one spelling: "%20" and "twenty percent" both give `20%`. */
   amount: string;
   subject: string | undefined;
@@ -70,8 +70,20 @@ function parseQuantity(digits: string, textBefore: string, textAfter: string): Q
   return { amount: `${Number.isNaN(value) ? digits : value}${unit ?? ''}`, subject };
 }
 
-export function isSameQuantity(a: Quantity, b: Quantity): boolean {
-  return a.amount === b.amount && (!a.subject || !b.subject || a.subject === b.subject);
+/** What each amount is said to count. `undefined` stands for an amount without a known subject. */
+export type QuantityIndex = ReadonlyMap<string, ReadonlySet<string | undefined>>;
+
+export function indexQuantities(texts: string[]): QuantityIndex {
+  const subjectsByAmount = new Map<string, Set<string | undefined>>();
+  for (const { amount, subject } of texts.flatMap(findQuantities)) {
+    subjectsByAmount.set(amount, (subjectsByAmount.get(amount) ?? new Set()).add(subject));
+  }
+  return subjectsByAmount;
+}
+
+export function hasQuantity(index: QuantityIndex, { amount, subject }: Quantity): boolean {
+  const subjects = index.get(amount);
+  return subjects !== undefined && (!subject || subjects.has(subject) || subjects.has(undefined));
 }
 
 export function findQuantities(text: string): Quantity[] {

@@ -1,7 +1,7 @@
 import { findEmails, findProfileUrls, findUrls } from './contacts.js';
 import { findDates, hasOpenEndDate } from './dates.js';
 import { findLevels } from './levels.js';
-import { findQuantities, type Quantity } from './quantities.js';
+import { indexQuantities, type QuantityIndex } from './quantities.js';
 import { getEnglishRoot } from './stems.js';
 import { foldText } from './text.js';
 import { indexWords, type WordIndex } from './wordIndex.js';
@@ -12,7 +12,7 @@ export interface SourceIndex extends WordIndex {
   englishRoots: ReadonlySet<string>;
   /** `yyyy` and `yyyy-mm`. A month also states its year. */
   dates: ReadonlySet<string>;
-  quantities: Quantity[];
+  quantities: QuantityIndex;
   emails: ReadonlySet<string>;
   urls: ReadonlySet<string>;
   levels: ReadonlySet<string>;
@@ -28,7 +28,7 @@ export function createSourceIndex(texts: string[], now: Date): SourceIndex {
     positionsByWord,
     englishRoots: new Set(Array.from(positionsByWord.keys(), getEnglishRoot)),
     dates: new Set(findDates(text, now).flatMap(date => [date, date.slice(0, 4)])),
-    quantities: texts.flatMap(findQuantities),
+    quantities: indexQuantities(texts),
     emails: new Set(findEmails(text)),
     urls: new Set([...findUrls(text), ...findProfileUrls(text)]),
     levels: new Set(findLevels(text)),

@@ -22,6 +22,10 @@ const ELIDED_NAME_PATTERN = /^([odl])'(\p{L}{3,})/u;
 const CONNECTORS = createWordSet('a an and as at for in of on the to bir ile olarak ve');
 
 function getTokenKey(text: string): string {
+  // Most tokens are plain ASCII, and folding is the costliest step of grounding.
+  if (/^\w+$/.test(text)) {
+    return text.toLowerCase();
+  }
   return foldText(text).replace(ELIDED_NAME_PATTERN, '$1$2').replace(/'.*| /g, '');
 }
 

@@ -162,6 +162,36 @@ it.each([
       contact: 'mia@example.com',
     }),
   ],
+  [
+    'a corrected month without its year',
+    'I started at Northgate in june actually',
+    updateJob(0, { startDate: '2022-06' }),
+  ],
+  [
+    'a corrected year without its month',
+    'Northgate was 2021, sorry',
+    updateJob(0, { startDate: '2021-03' }),
+  ],
+  [
+    'a corrected typo in any ordinary word',
+    'recepsionist at oakfield dental since 2024',
+    addJob('Receptionist', 'Oakfield Dental', '2024'),
+  ],
+  [
+    '"manage" with a thing as its object',
+    'im the one who orders stock',
+    updateJob(0, { bullets: ['Manage stock ordering.'] }),
+  ],
+  [
+    'a paraphrase that shares no word with the message',
+    'cashier at Acme since 2022, did the tills',
+    addJob('Cashier', 'Acme', '2022', null, { bullets: ['Processed customer payments.'] }),
+  ],
+  [
+    'a British spelling at the start of a bullet',
+    'I sort out the releases',
+    updateJob(0, { bullets: ['Organise releases.'] }),
+  ],
 ])('accepts %s', (_behaviour, messages, operations) => {
   expect(reviewReply(cv, messages, operations).violations).toEqual([]);
 });

@@ -141,6 +141,16 @@ it.each([
     'Maddeleri İngilizceye çevir',
     updateJob(0, { bullets: ['Sped up delivery by 20% with a new order screen.'] }),
   ],
+  [
+    'a scale that the user states in other words',
+    'yurt dışına mal gönderdim',
+    updateJob(0, { bullets: ['Uluslararası sevkiyat yaptım.'] }),
+  ],
+  [
+    'a short inflected noun at the start of a bullet',
+    'müşteri ziyaretlerine gittim',
+    updateJob(0, { bullets: ['Sahada müşteri ziyaretleri yaptım.'] }),
+  ],
 ])('accepts %s', (_behaviour, messages, operations) => {
   expect(reviewReply(cv, messages, operations).violations).toEqual([]);
 });

@@ -174,6 +174,27 @@ it.each([
     setField('headline', 'App Developer & Data Scientist'),
     'Scientist',
   ],
+  [
+    'duties that are typical of the role',
+    'warehouse operative at boxco since feb 2023',
+    addJob('Warehouse Operative', 'Boxco', '2023-02', null, {
+      bullets: ['Picked and packed customer orders'],
+    }),
+    'Picked and packed customer orders',
+  ],
+  [
+    "another bullet's figure",
+    'improve my bullets',
+    updateJob(0, { bullets: ['Sped up the checkout screen by 20%', 'Reduced crashes by 20%'] }),
+    '20%',
+  ],
+  ['a similar tool passed off as a typo', 'I know mssql', addSkill('MySQL'), 'MySQL'],
+  [
+    "the item's own year in place of a corrected one",
+    'I started at Northgate in June 2021',
+    updateJob(0, { startDate: '2022-06' }),
+    '2022-06',
+  ],
 ])('rejects %s', (_behaviour, messages, operation, term) => {
   expect(reviewReply(cv, messages, operation).violations).toMatchObject([
     { kind: 'ungrounded', terms: expect.arrayContaining([term]) },

@@ -163,6 +163,29 @@ it.each([
     addItem('references', { name: 'Ali Er', contact: 'ali@example.com' }),
     'ali@example.com',
   ],
+  [
+    'a duty added during a rewrite',
+    'maddeleri zenginlestir',
+    updateJob(1, {
+      bullets: [
+        '5 kişilik ekipte Zendesk ile talepleri yanıtladım',
+        'Personel bordrolarını hazırladım',
+      ],
+    }),
+    'Personel bordrolarını hazırladım',
+  ],
+  [
+    'the head of a unit',
+    'özetimi yeniden yaz',
+    setField('summary', 'Bölüm başkanı olarak görev yapan bir analistim.'),
+    'baskani',
+  ],
+  [
+    'a current job that the user left, in everyday words',
+    '2020de lezzet lokantasinda garson olarak basladim 2022de ciktim',
+    addJob('Garson', 'Lezzet Lokantası', '2020'),
+    'true',
+  ],
 ])('rejects %s', (_behaviour, messages, operation, term) => {
   expect(reviewReply(cv, messages, operation).violations).toMatchObject([
     { kind: 'ungrounded', terms: expect.arrayContaining([term]) },

@@ -28,6 +28,7 @@ it.each([
   ['name', 'Go', 'The job is gone'],
   ['name', 'C', 'C++ and C#'],
   ['organization', '—', 'Acme'],
+  ['organization', 'Acme Foods', 'Acme Bank, Acme Labs and Harbour Foods'],
   ['email', 'ana@example.com', 'dana@example.com'],
   ['url', 'https://example.com', 'dana@example.com'],
   ['phone', '555 000 00 1', '555 000 00 12'],

@@ -1,0 +1,33 @@
+import { extname } from 'node:path';
+import { Piscina } from 'piscina';
+import { ModelError } from '../llm/modelError.js';
+import type { Review } from './reviewOperations.js';
+import type { ReviewTask } from './reviewWorker.js';
+
+// The worker is a sibling module: JavaScript in the build, TypeScript when run from source.
+const MODULE_EXTENSION = extname(import.meta.url);
+
+/** On Node 20, `--import=tsx` registers the TypeScript loader in the main thread only. */
+function getLoaderArgument(): string {
+  const script = `import { register } from '${import.meta.resolve('tsx/esm/api')}'; register();`;
+  return `--import=data:text/javascript,${encodeURIComponent(script)}`;
+}
+
+const pool = new Piscina<ReviewTask, Review>({
+  filename: new URL(`reviewWorker${MODULE_EXTENSION}`, import.meta.url).href,
+  name: 'runReviewTask',
+  execArgv: MODULE_EXTENSION === '.ts' ? [getLoaderArgument()] : [],
+  minThreads: 0,
+  maxThreads: 2,
+  // A new thread loads both dictionaries, so an idle one is kept.
+  idleTimeout: Infinity,
+});
+
+/** Runs in a worker thread, because grounding a request at every limit would block the event loop. */
+export async function reviewInWorker(task: ReviewTask, signal: AbortSignal): Promise<Review> {
+  try {
+    return await pool.run(task, { signal });
+  } catch (error) {
+    throw signal.aborted ? new ModelError('timeout') : error;
+  }
+}

@@ -1,0 +1,16 @@
+import { expect, it } from 'vitest';
+import { reviewInWorker } from '../../src/assistant/reviewPool.js';
+import { addSkill, createMessages, ENGLISH, NOW } from './support/fixtures.js';
+
+it('fails as a timeout, which is refunded, when the turn is aborted during a review', async () => {
+  const controller = new AbortController();
+  const request = { cv: ENGLISH.cv, messages: createMessages('I know Go') };
+
+  const review = reviewInWorker(
+    { request, operations: [addSkill('Go')], now: NOW },
+    controller.signal,
+  );
+  controller.abort();
+
+  await expect(review).rejects.toMatchObject({ name: 'ModelError', kind: 'timeout' });
+});
