@@ -18,8 +18,8 @@ const sharedOptions = {
 };
 
 module.exports = {
-  // The first test of a file pays for loading and transforming its modules.
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test pays for transforming the whole app.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedOptions,
