@@ -3,9 +3,12 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.js';
 import { SECOND_MS } from '../time.js';
+import { isDatabaseUnavailable } from './databaseErrors.js';
 
 export const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const STATEMENT_TIMEOUT_MS = 10 * SECOND_MS;
+/** Enforced by the client, for a host that vanishes without closing its connections. */
+const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 2 * SECOND_MS;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -19,6 +22,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
     keepAlive: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: RESPONSE_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
   });
 
@@ -44,9 +48,13 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(run);
-  } finally {
+    const result = await drizzle(client, DRIZZLE_OPTIONS).transaction(run);
     client.release();
+    return result;
+  } catch (error) {
+    // `true` destroys the connection, which may still be inside the transaction after a timeout.
+    client.release(isDatabaseUnavailable(error));
+    throw error;
   }
 }
 

@@ -9,7 +9,7 @@ const UNAVAILABLE_CODE_PATTERN =
 
 /** pg raises these without a code. */
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect|Query read timeout)/;
 
 function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { MINUTE_MS } from '../../src/time.js';
 import { createFullCv } from '../support/cvFixtures.js';
 import { lockTable, waitUntilBlocked } from '../support/databaseProbes.js';
 import { expectProblem, runConcurrently, startRequest } from '../support/requests.js';
@@ -9,10 +10,10 @@ import { useTestServer } from '../support/testServer.js';
 const server = useTestServer();
 
 /** A TCP proxy to PostgreSQL. Stopping it drops every connection and refuses new ones. */
-async function startDatabaseProxy() {
+async function startDatabaseProxy(databasePoolSize = 3) {
   const target = new URL(server.databaseUrl);
   const sockets = new Set<Socket>();
-  const proxy = { resetPattern: null as RegExp | null };
+  const interception = { pattern: null as RegExp | null, handle: (_client: Socket) => {} };
   const tcpServer = createServer(client => {
     const upstream = connect(Number(target.port || 5432), target.hostname);
     for (const socket of [client, upstream]) {
@@ -20,7 +21,12 @@ async function startDatabaseProxy() {
       socket.on('error', () => undefined);
       socket.on('close', () => [client, upstream].forEach(end => end.destroy()));
     }
-    client.on('data', chunk => proxy.resetPattern?.test(String(chunk)) && client.destroy());
+    client.on('data', chunk => {
+      if (interception.pattern?.test(String(chunk))) {
+        upstream.unpipe(client);
+        interception.handle(client);
+      }
+    });
     client.pipe(upstream).pipe(client);
   });
   await once(tcpServer.listen(0, '127.0.0.1'), 'listening');
@@ -32,10 +38,15 @@ async function startDatabaseProxy() {
   }
   onTestFinished(stop);
 
+  /** Withholds PostgreSQL's answers on each connection that sends `pattern`, and calls `handle`. */
+  function intercept(pattern: RegExp | null, handle = interception.handle): void {
+    Object.assign(interception, { pattern, handle });
+  }
+
   const databaseUrl = Object.assign(new URL(target), { host: `127.0.0.1:${port}` }).href;
-  const instance = await server.startInstance({ config: { databaseUrl, databasePoolSize: 3 } });
+  const instance = await server.startInstance({ config: { databaseUrl, databasePoolSize } });
   const restart = () => once(tcpServer.listen(port, '127.0.0.1'), 'listening');
-  return Object.assign(proxy, { instance, stop, restart });
+  return { instance, intercept, stop, restart };
 }
 
 it('answers 503, on the health route too, while PostgreSQL is down', async () => {
@@ -79,10 +90,40 @@ it('rolls back a save whose connection PostgreSQL terminates, and accepts the re
 it('does not lose pool connections that break at BEGIN', async () => {
   const proxy = await startDatabaseProxy();
   const user = await proxy.instance.signIn();
-  proxy.resetPattern = /begin/;
+  proxy.intercept(/begin/, client => client.destroy());
   await runConcurrently(6, () => user.saveCv());
 
-  proxy.resetPattern = null;
+  proxy.intercept(null);
 
   expect((await user.saveCv()).status).toBe(200);
+});
+
+describe.each([
+  ['outside a transaction', /from "sessions"/],
+  ['in a transaction', /insert into "cvs"/],
+])('a connection that stops answering %s, as after a failover', (_name, statementPattern) => {
+  async function saveOnStalledConnection() {
+    const proxy = await startDatabaseProxy(1);
+    const user = await proxy.instance.signIn();
+    const stall = new Promise(resolve => proxy.intercept(statementPattern, resolve));
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const save = startRequest(user.saveCv());
+    await stall;
+    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+    vi.useRealTimers();
+    proxy.intercept(null);
+    return { user, response: await save };
+  }
+
+  it('times out with 503', async () => {
+    const { response } = await saveOnStalledConnection();
+
+    expectProblem(response, 503, 'database_unavailable');
+  });
+
+  it('leaves the pool', async () => {
+    const { user } = await saveOnStalledConnection();
+
+    expect((await user.saveCv()).status).toBe(200);
+  });
 });
