@@ -13,7 +13,11 @@ import {
 import type { Dependencies } from './dependencies.js';
 import { addMilliseconds, DAY_MS, getUtcDate, SECOND_MS } from './time.js';
 
-const MAINTENANCE_INTERVAL_MS = 30 * SECOND_MS;
+/**
+ * Short, so that a deleted account's Apple token is revoked before its owner can sign in again:
+ * a later revocation makes Apple send consent-revoked, which signs the new account out.
+ */
+const MAINTENANCE_INTERVAL_MS = 5 * SECOND_MS;
 
 async function deleteExpiredRows({ database, clock }: Dependencies): Promise<void> {
   const now = clock.now();

@@ -1037,8 +1037,8 @@ export type GetDeletionPageData = {
     body?: never;
     path?: never;
     query?: {
-        language?: Language;
-        notice?: 'sign_in_failed' | 'no_account' | 'expired';
+        language?: string;
+        notice?: string;
     };
     url: '/account/deletion';
 };
@@ -1077,8 +1077,8 @@ export type SubmitDeletionPageData = {
     };
     path?: never;
     query?: {
-        language?: Language;
-        notice?: 'sign_in_failed' | 'no_account' | 'expired';
+        language?: string;
+        notice?: string;
     };
     url: '/account/deletion';
 };

@@ -10,7 +10,8 @@ import { users, type UserRow } from '../db/schema/index.js';
 import { ProblemError } from '../http/problems.js';
 
 type Identity = Pick<UserRow, 'provider' | 'authSubject'>;
-type NewUser = Identity & Partial<Pick<UserRow, 'encryptedProviderToken' | 'uiLanguage'>>;
+type SignIn = Identity & Partial<Pick<UserRow, 'encryptedProviderToken'>>;
+type NewUser = SignIn & Partial<Pick<UserRow, 'uiLanguage'>>;
 
 export function matchIdentity({ provider, authSubject }: Identity) {
   return and(eq(users.provider, provider), eq(users.authSubject, authSubject));
@@ -24,6 +25,25 @@ export async function findUserByIdentity(
   return user;
 }
 
+function createSignInFields({ encryptedProviderToken }: SignIn, now: Date) {
+  // drizzle skips an undefined field, so a sign-in without a token keeps the stored one.
+  return { lastSignInAt: now, encryptedProviderToken: encryptedProviderToken ?? undefined };
+}
+
+/** Records a sign-in. Returns undefined, and creates nothing, when the identity has no user. */
+export async function updateSignedInUser(
+  database: Queryable,
+  signIn: SignIn,
+  now: Date,
+): Promise<UserRow | undefined> {
+  const [user] = await database
+    .update(users)
+    .set(createSignInFields(signIn, now))
+    .where(matchIdentity(signIn))
+    .returning();
+  return user;
+}
+
 /** Records a sign-in. `uiLanguage` applies to a new user only. */
 export async function upsertUser(database: Queryable, user: NewUser, now: Date): Promise<UserRow> {
   const rows = await database
@@ -31,15 +51,15 @@ export async function upsertUser(database: Queryable, user: NewUser, now: Date):
     .values({ ...user, createdAt: now, lastSignInAt: now })
     .onConflictDoUpdate({
       target: [users.provider, users.authSubject],
-      set: { lastSignInAt: now, encryptedProviderToken: user.encryptedProviderToken ?? undefined },
+      set: createSignInFields(user, now),
     })
     .returning();
   return getOnlyRow(rows);
 }
 
 /**
- * Every write to a user's rows goes through here. Locking the user row first serializes one user's
- * writes, and gives them the same lock order as account deletion, which rules out a deadlock.
+ * For a write that adds rows to a user or spans several statements. Locking the user row first
+ * serializes such writes, and gives them account deletion's lock order, which rules out a deadlock.
  */
 export function runUserTransaction<Result>(
   database: Database,

@@ -2,10 +2,10 @@ import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { runMaintenance } from '../../src/maintenance.js';
 import { MINUTE_MS } from '../../src/time.js';
-import { injectFault } from '../support/databaseProbes.js';
+import { injectFault, lockTable, waitUntilBlocked } from '../support/databaseProbes.js';
 import { observeApple } from '../support/fakeProviderHooks.js';
 import { createFilledAccount } from '../support/filledAccount.js';
-import { expectProblem } from '../support/requests.js';
+import { expectProblem, startRequest } from '../support/requests.js';
 import { useTestServer } from '../support/testServer.js';
 
 const PAGE_PATH = '/account/deletion';
@@ -55,6 +55,7 @@ describe('language', () => {
     ['tr-TR,tr;q=0.9,en;q=0.8', '', 'Hesabınızı silin'],
     ['de-DE', '', 'Delete your account'],
     ['tr-TR', '?language=en', 'Delete your account'],
+    ['tr-TR', '?language=de&notice=unknown', 'Hesabınızı silin'],
   ])('answers Accept-Language %s and the query %j with "%s"', async (languages, query, title) => {
     const response = await server.api.get(`${PAGE_PATH}${query}`).set('Accept-Language', languages);
 
@@ -95,6 +96,22 @@ describe('sign-in', () => {
     const apple = observeApple(server);
     await signInOnPage('stranger', { provider: 'platform' });
 
+    await runMaintenance(server.dependencies);
+
+    expect(apple.revocations.map(request => request.token)).toContain(apple.issuedTokens[0]);
+  });
+
+  it("revokes Apple's new token when the account is deleted during the sign-in", async () => {
+    const user = await server.signIn({ provider: 'platform' });
+    const apple = observeApple(server);
+    const releaseLock = await lockTable(server, 'account_deletions');
+    const deletion = startRequest(user.delete('/account'));
+    await waitUntilBlocked(server, 1);
+    const signIn = signInOnPage(user.subject, { provider: 'platform' });
+    await waitUntilBlocked(server, 2);
+
+    await releaseLock();
+    await Promise.all([deletion, signIn]);
     await runMaintenance(server.dependencies);
 
     expect(apple.revocations.map(request => request.token)).toContain(apple.issuedTokens[0]);
@@ -183,7 +200,7 @@ describe('confirmation', () => {
 
     const response = await submit({});
 
-    expect(response.text).toContain('This page timed out and nothing was deleted');
+    expect(response.text).toContain('Your sign-in timed out');
     await expectAccountKept(user);
   });
 
@@ -203,6 +220,15 @@ describe('confirmation', () => {
     await submit({});
 
     expect((await submit({})).text).toContain('<h1>Your account is deleted</h1>');
+  });
+
+  it('does not deny the deletion when the form is submitted again 10 minutes later', async () => {
+    const user = await server.signIn();
+    const { submit } = await signInOnPage(user.subject);
+    await submit({});
+    server.clock.advance(10 * MINUTE_MS);
+
+    expect((await submit({})).text).toContain('this request wasn’t carried out');
   });
 
   it('shows an error page when the deletion fails', async () => {

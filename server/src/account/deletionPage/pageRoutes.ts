@@ -11,9 +11,10 @@ import { findDeletionSummary } from './summary.js';
 import { isConfirmationWord } from './text.js';
 import { renderConfirmationPage, renderDeletedPage, renderSignInPage } from './views.js';
 
+/** People type and edit this address, so an unknown value counts as absent. */
 const pageQuerySchema = z.object({
-  language: languageSchema.optional(),
-  notice: noticeSchema.optional(),
+  language: languageSchema.optional().catch(undefined).meta({ type: 'string' }),
+  notice: noticeSchema.optional().catch(undefined).meta({ type: 'string' }),
 });
 
 const HTML_RESPONSE = { status: 200, mediaType: 'text/html', schema: z.string() };

@@ -1,6 +1,5 @@
 // The deletion page is a client of the sign-in relay, like the app, but it never creates an account.
 
-import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { providerSchema, tokenSchema } from '../../auth/authSchemas.js';
 import { createRandomToken, hashToken, isSameSecret } from '../../auth/crypto.js';
@@ -10,29 +9,22 @@ import {
   startAuthorization,
   type VerifiedIdentity,
 } from '../../auth/relay.js';
-import { users } from '../../db/schema/index.js';
 import type { Dependencies } from '../../dependencies.js';
 import { languageSchema } from '../../http/commonSchemas.js';
 import { definePublicRoute } from '../../http/route.js';
 import { getPreferredLanguage } from '../../pages/layout.js';
 import { queueRevocation } from '../revocations.js';
-import { findUserByIdentity } from '../users.js';
+import { updateSignedInUser } from '../users.js';
 import { readDeletionCookie, writeDeletionCookie } from './cookies.js';
 import { createPageUrl, DELETION_PATH } from './paths.js';
 
 const CALLBACK_PATH = `${DELETION_PATH}/callback`;
 
 /** Apple granted a token just now. It goes on the account, or is revoked when there is none. */
-async function findUserAndStoreToken(
-  { database, clock }: Dependencies,
-  identity: VerifiedIdentity,
-) {
-  const user = await findUserByIdentity(database, identity);
-  const { encryptedProviderToken } = identity;
-  if (encryptedProviderToken && user) {
-    await database.update(users).set({ encryptedProviderToken }).where(eq(users.id, user.id));
-  } else if (encryptedProviderToken) {
-    await queueRevocation(database, encryptedProviderToken, clock.now());
+async function recordSignIn({ database, clock }: Dependencies, identity: VerifiedIdentity) {
+  const user = await updateSignedInUser(database, identity, clock.now());
+  if (!user && identity.encryptedProviderToken) {
+    await queueRevocation(database, identity.encryptedProviderToken, clock.now());
   }
   return user;
 }
@@ -94,7 +86,7 @@ const finishSignInRoute = definePublicRoute({
     const tokenRequest = { provider, code, codeVerifier, redirectUri: CALLBACK_PATH };
     const idToken = await exchangeCode(dependencies, tokenRequest);
     const identity = await redeemIdToken(dependencies, provider, idToken);
-    const user = await findUserAndStoreToken(dependencies, identity);
+    const user = await recordSignIn(dependencies, identity);
     if (!user) {
       response.redirect(createPageUrl(language, 'no_account'));
       return;

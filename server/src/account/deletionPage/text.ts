@@ -18,7 +18,8 @@ const ENGLISH_TEXT = {
     sign_in_failed: 'We couldn’t sign you in. Please try again.',
     no_account:
       'There is no Sayfa account for that sign-in. It may already be deleted, or you may have used another Apple or Google account.',
-    expired: 'This page timed out and nothing was deleted. Sign in again to continue.',
+    expired:
+      'Your sign-in timed out, so this request wasn’t carried out. Sign in again to continue.',
   },
   confirmTitle: 'This can’t be undone',
   confirmLead: (providerName: string) =>
@@ -55,7 +56,8 @@ export const DELETION_TEXT: Record<Language, typeof ENGLISH_TEXT> = {
       sign_in_failed: 'Giriş yapılamadı. Lütfen yeniden deneyin.',
       no_account:
         'Bu girişe ait bir Sayfa hesabı yok. Hesap zaten silinmiş ya da başka bir Apple veya Google hesabıyla açılmış olabilir.',
-      expired: 'Sayfanın süresi doldu, hiçbir şey silinmedi. Devam etmek için yeniden giriş yapın.',
+      expired:
+        'Girişinizin süresi dolduğu için bu işlem yapılmadı. Devam etmek için yeniden giriş yapın.',
     },
     confirmTitle: 'Bu işlem geri alınamaz',
     confirmLead: providerName =>
