@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies.js';
@@ -14,6 +15,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
 
   app.use(createRequestLogger(logger));
+  // The deletion page echoes no request text, so compression cannot reveal its CSRF token (BREACH).
+  app.use(compression());
   app.use(
     helmet({
       // The pages load no subresources, so there is nothing to upgrade.
