@@ -1,5 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
+/** Each worker opens connection pools, and PostgreSQL's default `max_connections` is 100. */
+const MAX_WORKER_COUNT = 4;
+
 export default defineConfig({
-  test: { include: ['test/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
+  test: {
+    include: ['test/**/*.test.ts'],
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { JPEG_BODY } from '../http/bodyFormats.js';
-import { uuidSchema } from '../http/commonSchemas.js';
+import { binarySchema, uuidSchema } from '../http/commonSchemas.js';
 import { defineUserRoute } from '../http/route.js';
 import { deleteCv, saveCv } from './cvMutations.js';
 import { listCvs } from './cvQueries.js';
@@ -14,7 +14,6 @@ import { getPhoto, savePhoto } from './photos.js';
 
 const cvParamsSchema = z.object({ id: uuidSchema });
 const photoQuerySchema = z.object({ photoKey: uuidSchema });
-const jpegSchema = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });
 
 const listCvsRoute = defineUserRoute({
   method: 'get',
@@ -70,7 +69,7 @@ const savePhotoRoute = defineUserRoute({
   params: cvParamsSchema,
   query: photoQuerySchema,
   bodyFormat: JPEG_BODY,
-  body: jpegSchema,
+  body: binarySchema,
   response: { status: 204, description: 'The photo is stored' },
   problems: ['cv_not_found', 'cv_deleted', 'photo_key_mismatch', 'photo_invalid'],
   handle: ({ userId, params, query, body }, dependencies) =>
@@ -88,7 +87,7 @@ const getPhotoRoute = defineUserRoute({
     status: 200,
     description: 'A square JPEG without metadata',
     mediaType: JPEG_BODY.mediaType,
-    schema: jpegSchema,
+    schema: binarySchema,
   },
   problems: ['cv_not_found', 'cv_deleted', 'photo_key_mismatch', 'photo_not_found'],
   handle: ({ userId, params, query }, dependencies) =>

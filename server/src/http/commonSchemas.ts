@@ -9,6 +9,8 @@ export const uuidSchema = z.uuid().toLowerCase();
 
 export const timestampSchema = z.iso.datetime();
 
+export const binarySchema = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });
+
 /** PostgreSQL rejects NUL in `text`, and UTF-8 cannot encode a lone surrogate. */
 export function createTextSchema(maxLength: number) {
   return z

@@ -44,43 +44,37 @@ interface RouteInput<Params, Query, Body> {
   response: Response;
 }
 
-interface PublicRoute<Params, Query, Body, Result> extends RouteContract<
+interface RouteDefinition<Params, Query, Body, Result, Session = unknown> extends RouteContract<
   Params,
   Query,
   Body,
   Result
 > {
   handle(
-    input: RouteInput<Params, Query, Body>,
-    dependencies: Dependencies,
-  ): Promise<NoInfer<Result>>;
-}
-
-interface UserRoute<Params, Query, Body, Result> extends RouteContract<
-  Params,
-  Query,
-  Body,
-  Result
-> {
-  handle(
-    input: RouteInput<Params, Query, Body> & AuthenticatedSession,
+    input: RouteInput<Params, Query, Body> & Session,
     dependencies: Dependencies,
   ): Promise<NoInfer<Result>>;
 }
 
 export type Route =
-  | ({ access: 'public' } & PublicRoute<unknown, unknown, unknown, unknown>)
-  | ({ access: 'user' } & UserRoute<unknown, unknown, unknown, unknown>);
+  | ({ access: 'public' } & RouteDefinition<unknown, unknown, unknown, unknown>)
+  | ({ access: 'user' } & RouteDefinition<
+      unknown,
+      unknown,
+      unknown,
+      unknown,
+      AuthenticatedSession
+    >);
 
 export function definePublicRoute<Params, Query, Body, Result = void>(
-  route: PublicRoute<Params, Query, Body, Result>,
+  route: RouteDefinition<Params, Query, Body, Result>,
 ): Route {
   return { access: 'public', ...route };
 }
 
 /** A route that requires `Authorization: Bearer <accessToken>`. */
 export function defineUserRoute<Params, Query, Body, Result = void>(
-  route: UserRoute<Params, Query, Body, Result>,
+  route: RouteDefinition<Params, Query, Body, Result, AuthenticatedSession>,
 ): Route {
   return { access: 'user', ...route };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { languageLevelSchema, linkKindSchema } from '../cvs/itemSchemas.js';
-import { languageSchema } from '../http/commonSchemas.js';
+import { binarySchema, languageSchema } from '../http/commonSchemas.js';
 import { fieldErrorSchema } from '../http/fieldErrors.js';
 import { modelItemSchemas } from '../operations/modelItems.js';
 import { operationSourceSchema } from '../operations/operationSchema.js';
@@ -10,7 +10,7 @@ const text = z.string();
 const optionalText = z.string().nullable();
 
 export const importRequestSchema = z.object({
-  file: z.instanceof(Buffer).meta({ type: 'string', format: 'binary' }),
+  file: binarySchema,
   language: languageSchema,
 });
 

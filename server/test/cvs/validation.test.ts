@@ -96,13 +96,13 @@ it('refuses a body over the size limit', async () => {
   expectProblem(response, 413, 'body_too_large');
 });
 
-it('keeps the answer small for a body full of faults', async () => {
+it('reports only the first 50 field errors', async () => {
   const user = await server.signIn();
 
-  const response = await user.saveCv({ experience: Array(300_000).fill({}) });
+  const response = await user.saveCv({ experience: Array(LIMITS.itemCount.experience).fill({}) });
 
   expectProblem(response, 400, 'validation_failed');
-  expect(response.body.errors.length).toBeLessThanOrEqual(50);
+  expect(response.body.errors).toHaveLength(50);
 });
 
 it.each([

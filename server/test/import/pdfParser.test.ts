@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { createPdfParser } from '../../src/import/pdfParser.js';
 import { createTextPdf, CV_LINES } from './support/pdfBuilder.js';
@@ -33,7 +34,12 @@ describe('the parser process', () => {
   });
 
   it('stops when the signal aborts', async () => {
-    const parsing = createPdfParser().parsePdf(await createTextPdf(), AbortSignal.timeout(20));
+    const controller = new AbortController();
+    const parsing = createPdfParser().parsePdf(await createTextPdf(), controller.signal);
+    // The queue starts the process in a microtask.
+    await setImmediate();
+
+    controller.abort();
 
     await expect(parsing).rejects.toMatchObject({ code: 'import_busy' });
   });
