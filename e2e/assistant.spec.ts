@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { closeAssistant, openAssistant, sendMessage } from './support/assistant';
 import { openCv } from './support/cvList';
+import { getButton } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 const JOB_MESSAGE = 'Joined a retailer as iOS developer in 2024';
 const EMPTY_EXPERIENCE = 'Experience, Jobs and internships';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test.beforeEach(async ({ account, phone, page, t }) => {
   await account.seedCv({

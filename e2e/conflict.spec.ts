@@ -7,18 +7,7 @@ import {
   saveHeadline,
   typeHeadline,
 } from './support/cvList';
-import { expect, test as baseTest } from './support/fixtures';
-import type { StoredCv } from '../src/generated';
-
-/** `cv` is on the server, and on the phone's list. */
-const test = baseTest.extend<{ cv: StoredCv }>({
-  async cv({ page, phone, account }, use) {
-    const cv = await account.seedCv({ title: 'Main', headline: 'Original' });
-    await phone.signIn(account);
-    await expect(getCvCard(page, 'Main')).toBeVisible();
-    await use(cv);
-  },
-});
+import { expect, test } from './support/syncFixtures';
 
 test('an offline save waits through a restart and syncs later', async ({
   page,

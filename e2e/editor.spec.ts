@@ -5,7 +5,7 @@ import { readPdfPages } from './support/pdf';
 
 const START_YEAR = new Date().getFullYear() - 3;
 
-test('A CV that is typed by hand reaches the shared PDF', async ({ page, phone, account, t }) => {
+test('a CV that is typed by hand reaches the shared PDF', async ({ page, phone, account, t }) => {
   await phone.signIn(account);
   await createCv(page, t, { title: 'Main' });
   await getField(page, 'Full name').fill('  Gül Şen ');
@@ -51,7 +51,7 @@ test('Check 6, Unsaved changes are kept out of storage: a manual edit is gone af
   await expect(getButton(page, /^Personal, Saved Name/)).toBeVisible();
 });
 
-test('Dragging a row reorders the saved section', async ({ page, phone, account }) => {
+test('dragging a row reorders the saved section', async ({ page, phone, account }) => {
   const { experience } = await account.seedCv('one-page-tr', { title: 'Main' });
   await phone.signIn(account);
   await openCv(page, 'Main');
@@ -66,7 +66,7 @@ test('Dragging a row reorders the saved section', async ({ page, phone, account 
     .toEqual([experience[1], experience[2], experience[0]]);
 });
 
-test('Holding and dragging a skill reorders the saved skills', async ({ page, phone, account }) => {
+test('holding and dragging a skill reorders the saved skills', async ({ page, phone, account }) => {
   const { skills } = await account.seedCv('one-page-tr', { title: 'Main' });
   await phone.signIn(account);
   await openCv(page, 'Main');
@@ -78,7 +78,7 @@ test('Holding and dragging a skill reorders the saved skills', async ({ page, ph
   await expect.poll(async () => (await account.listCvs())[0].skills[0].name).toBe('Figma');
 });
 
-test('A cropped photo is on the server after Save', async ({ page, phone, account }) => {
+test('a cropped photo is on the server after Save', async ({ page, phone, account }) => {
   const { id } = await account.seedCv({ title: 'Main' });
   await phone.signIn(account);
   await openCv(page, 'Main');
@@ -93,7 +93,7 @@ test('A cropped photo is on the server after Save', async ({ page, phone, accoun
   }).toPass();
 });
 
-test('Discarding a new CV leaves the list empty', async ({ page, phone, account, t }) => {
+test('discarding a new CV leaves the list empty', async ({ page, phone, account, t }) => {
   await phone.signIn(account);
   await createCv(page, t, { title: 'Main' });
   await getButton(page, 'Back').click();
@@ -103,7 +103,7 @@ test('Discarding a new CV leaves the list empty', async ({ page, phone, account,
   await expect(page.getByText('No CVs yet')).toBeVisible();
 });
 
-test('A changed title and language show on the list after Save', async ({
+test('a changed title and language show on the list after Save', async ({
   page,
   phone,
   account,

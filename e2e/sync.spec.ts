@@ -1,4 +1,3 @@
-import type { StoredCv } from '../src/generated';
 import type { Account } from './support/account';
 import { dropResponse, interceptApi } from './support/apiFaults';
 import {
@@ -12,22 +11,8 @@ import {
   typeHeadline,
 } from './support/cvList';
 import { openPreview, receivePdf } from './support/exportSteps';
-import { expect, test as baseTest } from './support/fixtures';
+import { expect, test } from './support/syncFixtures';
 import type { Phone } from './support/phone';
-
-/** `cv` is on the server, and on the phone's list. */
-const test = baseTest.extend<{ cv: StoredCv }>({
-  async cv({ page, phone, account }, use) {
-    const cv = await account.seedCv({
-      title: 'Main',
-      fullName: 'Ada Yılmaz',
-      headline: 'Original',
-    });
-    await phone.signIn(account);
-    await expect(getCvCard(page, 'Main')).toBeVisible();
-    await use(cv);
-  },
-});
 
 /** Ends every session of `account`, and lets `phone` find out by reconnecting. */
 async function expireSessions(phone: Phone, account: Account) {
