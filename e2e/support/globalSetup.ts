@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -56,15 +56,14 @@ async function startApi(port: number, previewUrl: string): Promise<Teardown> {
 /** A production build loads much faster than Vite's module-by-module dev server. */
 async function startPreview(port: number, apiUrl: string): Promise<Teardown> {
   const { build, preview } = await import('vite');
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sayfa-preview-'));
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'sayfa-preview-'));
+  // No teardown runs when the setup fails.
+  process.once('exit', () => rmSync(outputDirectory, { recursive: true }));
   const config = { logLevel: 'error', build: { outDir: outputDirectory }, preview: { port } };
   process.env.VITE_API_BASE_URL = apiUrl;
   await build(config);
   const server = await preview(config);
-  return async () => {
-    await server.close();
-    await rm(outputDirectory, { recursive: true });
-  };
+  return () => server.close();
 }
 
 export default async function startServers(): Promise<Teardown | undefined> {
