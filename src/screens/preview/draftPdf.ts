@@ -4,6 +4,7 @@ import type { CvContent } from '../../generated';
 import { getPdfFileName } from '../../pdf/fileName';
 import { renderPdf, type RenderedPdf } from '../../pdf/renderPdf';
 import { readPhoto } from '../../store/photoThunks';
+import { withUserStorage } from '../../store/storageThunks';
 import type { AppThunk } from '../../store/types';
 
 /** The viewer, or the app that received a share, may still be reading an earlier file. */
@@ -23,16 +24,7 @@ export function renderDraftPdf(cv: CvContent): AppThunk<Promise<DraftPdf>> {
   };
 }
 
-/**
- * Writes `pdf` to the cache and removes the oldest files of the same `purpose`. Each file has a
- * directory of its own, so that its name is the one for the recipient and its URI is new.
- */
-export async function writeTemporaryPdf(
-  files: FileStore,
-  purpose: 'preview' | 'export',
-  pdf: DraftPdf,
-): Promise<FileLocation> {
-  const parentPath = `pdf/${purpose}`;
+async function removeOldestPdfs(files: FileStore, parentPath: string): Promise<void> {
   const directoryNames = await files.listDirectory({ root: 'cache', path: parentPath });
   const obsoleteNames = directoryNames
     .sort()
@@ -42,10 +34,28 @@ export async function writeTemporaryPdf(
   await Promise.allSettled(
     obsoleteNames.map(name => files.removePath({ root: 'cache', path: `${parentPath}/${name}` })),
   );
-  const location: FileLocation = {
-    root: 'cache',
-    path: `${parentPath}/${createSortableUuid()}/${getPdfFileName(pdf.cv)}`,
-  };
-  await files.writeFile(location, pdf.bytes);
-  return location;
+}
+
+/**
+ * Writes `pdf` to the cache and removes the oldest files of the same `purpose`. Each file has a
+ * directory of its own, so that its name is the one for the recipient and its URI is new.
+ * Rejects after sign-out or account deletion, so that no PDF outlives the wipe.
+ */
+export function writeTemporaryPdf(
+  purpose: 'preview' | 'export',
+  pdf: DraftPdf,
+): AppThunk<Promise<FileLocation>> {
+  return (dispatch, _, { services: { files } }) =>
+    dispatch(
+      withUserStorage(async () => {
+        const parentPath = `pdf/${purpose}`;
+        const location: FileLocation = {
+          root: 'cache',
+          path: `${parentPath}/${createSortableUuid()}/${getPdfFileName(pdf.cv)}`,
+        };
+        await removeOldestPdfs(files, parentPath);
+        await files.writeFile(location, pdf.bytes);
+        return location;
+      }),
+    );
 }

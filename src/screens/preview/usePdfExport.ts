@@ -22,7 +22,7 @@ export interface PdfExport {
 /** `previewPdf` saves a second rendering when it is of the draft as it is now. */
 export function usePdfExport(previewPdf: DraftPdf | undefined): PdfExport {
   const { t } = useTranslation();
-  const { files, haptics, sharing } = useServices();
+  const { haptics, sharing } = useServices();
   const store = useAppStore();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -64,7 +64,7 @@ export function usePdfExport(previewPdf: DraftPdf | undefined): PdfExport {
 
   async function sendPdf(pdf: DraftPdf, target: ExportTarget) {
     const file = {
-      location: await writeTemporaryPdf(files, 'export', pdf),
+      location: await store.dispatch(writeTemporaryPdf('export', pdf)),
       mimeType: 'application/pdf',
     };
     if (target === 'share') {

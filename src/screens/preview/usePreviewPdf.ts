@@ -36,7 +36,8 @@ export function usePreviewPdf(cv: CvContent, photoUri: string | null): PreviewPd
     let isCancelled = false;
     async function createFile() {
       const pdf = await dispatch(renderDraftPdf(request.cv));
-      return { pdf, uri: files.getUri(await writeTemporaryPdf(files, 'preview', pdf)) };
+      const location = await dispatch(writeTemporaryPdf('preview', pdf));
+      return { pdf, uri: files.getUri(location) };
     }
     // Rendering blocks the JavaScript thread, so the screen is committed first.
     const timer = setTimeout(async () => {
