@@ -203,6 +203,17 @@ describe('Sign out', () => {
 
     expect(screen.getByText(/^Changes to 1 CV are only on this phone/)).toBeOnTheScreen();
   });
+
+  it('warns first about a deletion that has not synced', async () => {
+    await renderApp({ cvs: [{}], isOnline: false });
+    await runCardAction('Main', 'delete');
+    await pressButton('Delete');
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/^Changes to 1 CV are only on this phone/)).toBeOnTheScreen();
+  });
 });
 
 describe('About', () => {

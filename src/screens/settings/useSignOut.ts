@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/DialogProvider';
-import { selectDataCounts } from '../../store/cvSelectors';
+import { selectUnsyncedChangeCount } from '../../store/cvSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/sessionThunks';
 import { useNavigationLock } from './useNavigationLock';
@@ -10,7 +10,7 @@ export function useSignOut() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { unsyncedCount } = useAppSelector(selectDataCounts);
+  const unsyncedCount = useAppSelector(selectUnsyncedChangeCount);
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   // A CV saved while the server is slow to answer would be erased without a warning.
