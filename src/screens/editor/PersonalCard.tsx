@@ -1,4 +1,4 @@
-import { createRef, Fragment, useState } from 'react';
+import { createRef, Fragment, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps } from 'react-native';
 import { Avatar } from '../../components/Avatar';
@@ -48,7 +48,8 @@ export function PersonalCard({ focusField }: PersonalCardProps) {
   );
 }
 
-function PersonalFields({ focusField }: PersonalCardProps) {
+/** Memoized, because the card's header renders again for each keystroke in the name. */
+const PersonalFields = memo(function PersonalFieldList({ focusField }: PersonalCardProps) {
   const { t } = useTranslation();
   const [fields] = useState(() =>
     PERSONAL_FIELDS.map(field => ({ field, inputRef: createRef<TextInput>() })),
@@ -79,4 +80,4 @@ function PersonalFields({ focusField }: PersonalCardProps) {
       <PhotoRow />
     </>
   );
-}
+});
