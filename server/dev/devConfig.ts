@@ -37,6 +37,7 @@ export function loadDevConfig(environment: NodeJS.ProcessEnv): Config {
     SIGN_IN_REQUESTS_PER_MINUTE: UNREACHED_LIMIT,
     REFRESH_REQUESTS_PER_MINUTE: UNREACHED_LIMIT,
     WRITE_REQUESTS_PER_MINUTE: UNREACHED_LIMIT,
+    MODEL_REQUESTS_PER_HOUR: UNREACHED_LIMIT,
     NEW_ACCOUNTS_PER_HOUR: UNREACHED_LIMIT,
     ...environment,
     ...(environment.MODEL_BASE_URL ? {} : fakeModel),

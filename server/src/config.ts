@@ -46,6 +46,7 @@ const environmentSchema = databaseEnvironmentSchema
     SIGN_IN_REQUESTS_PER_MINUTE: countSchema.default(60),
     REFRESH_REQUESTS_PER_MINUTE: countSchema.default(300),
     WRITE_REQUESTS_PER_MINUTE: countSchema.default(300),
+    MODEL_REQUESTS_PER_HOUR: countSchema.default(120),
     NEW_ACCOUNTS_PER_HOUR: countSchema.default(20),
   })
   .refine(values => (values.MODEL_BASE_URL === undefined) === (values.MODEL_NAME === undefined), {
@@ -99,6 +100,8 @@ export function loadConfig(environment: NodeJS.ProcessEnv) {
       signIn: { requestCount: values.SIGN_IN_REQUESTS_PER_MINUTE, windowSeconds: 60 },
       refresh: { requestCount: values.REFRESH_REQUESTS_PER_MINUTE, windowSeconds: 60 },
       write: { requestCount: values.WRITE_REQUESTS_PER_MINUTE, windowSeconds: 60 },
+      // A cancelled call is refunded, so the allowance alone lets one user spend the daily cap.
+      model: { requestCount: values.MODEL_REQUESTS_PER_HOUR, windowSeconds: 3600 },
       newAccount: { requestCount: values.NEW_ACCOUNTS_PER_HOUR, windowSeconds: 3600 },
     },
   };

@@ -11,7 +11,7 @@ export const assistantRoute = defineUserRoute({
   path: '/assistant',
   operationId: 'sendAssistantMessage',
   summary: 'Turn a message into changes to a CV, or into a question. Stores nothing.',
-  rateLimit: 'write',
+  rateLimit: 'model',
   body: assistantRequestSchema,
   response: {
     status: 200,

@@ -47,6 +47,7 @@ export function createRateLimiter(
     signIn: createLimiter('signIn'),
     refresh: createLimiter('refresh'),
     write: createLimiter('write'),
+    model: createLimiter('model'),
     newAccount: createLimiter('newAccount'),
   };
 

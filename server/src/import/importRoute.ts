@@ -18,7 +18,7 @@ export const importRoute = defineUserRoute({
   path: '/import',
   operationId: 'importPdf',
   summary: 'Extract the contents of a CV from a PDF, which is not stored',
-  rateLimit: 'write',
+  rateLimit: 'model',
   body: importRequestSchema,
   bodyFormat: UPLOAD_FORMAT,
   response: { status: 200, description: 'What the PDF contains', schema: importResultSchema },

@@ -63,6 +63,13 @@ it('lets a user at the write limit delete the account', async () => {
   expect((await user.delete('/account')).status).toBe(204);
 });
 
+it.each(['/assistant', '/import'])('limits requests to %s that use no allowance', async path => {
+  const user = await (await startLimitedInstance('model', 1)).signIn();
+  await user.post(path);
+
+  expectProblem(await user.post(path), 429, 'rate_limited');
+});
+
 it('limits new accounts, and still signs existing ones in', async () => {
   const instance = await startLimitedInstance('newAccount', 1);
   const { subject, userId } = await instance.signIn();
