@@ -17,7 +17,7 @@ it('registers exactly the bundled template fonts with iOS', () => {
 });
 
 it.each([
-  ['ios/Sayfa/AppDelegate.swift', `withModuleName: "${appName}"`],
+  ['ios/Sayfa/SceneDelegate.swift', `withModuleName: "${appName}"`],
   ['android/app/src/main/java/com/sayfa/cv/MainActivity.kt', `String = "${appName}"`],
 ])('starts the registered component in %s', (path, expectedText) => {
   expect(readText(path)).toContain(expectedText);
@@ -28,6 +28,21 @@ it.each([
   [APP_GRADLE, `versionName "${version}"`],
 ])('has the version of app.json in %s', (path, expectedText) => {
   expect(readText(path)).toContain(expectedText);
+});
+
+it('compiles every Swift file', () => {
+  const compiledNames = new Set(readText(XCODE_PROJECT).match(/\w+\.swift(?= in Sources)/g));
+  const swiftNames = readdirSync('ios/Sayfa').filter(name => name.endsWith('.swift'));
+
+  expect(compiledNames).toEqual(new Set(swiftNames));
+});
+
+it.each(['en', 'tr'])('words every iOS usage description in %s', language => {
+  const usageKey = /NS\w+UsageDescription/g;
+
+  expect(readText(`ios/Sayfa/${language}.lproj/InfoPlist.strings`).match(usageKey)).toEqual(
+    readText(INFO_PLIST).match(usageKey),
+  );
 });
 
 it('has no App Transport Security exception in a release build', () => {
