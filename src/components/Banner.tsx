@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SIZE, SPACING, TONE_ROLES, useColors, type Tone } from '../theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { RADIUS, SPACING, TONE_ROLES, useColors, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,10 +15,10 @@ interface BannerProps {
 export function Banner({ icon, message, tone = 'neutral', action }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = TONE_ROLES[tone];
+  useAnnouncement(message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size="medium" color={foreground} />
@@ -52,8 +53,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   // A full touch target that takes only one line of room.
   action: {
-    minHeight: SIZE.touchTarget,
-    justifyContent: 'center',
+    paddingVertical: SPACING.md,
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.md,
   },

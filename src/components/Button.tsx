@@ -55,6 +55,8 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      // Android otherwise dims the label and the background separately, which lowers the contrast.
+      needsOffscreenAlphaCompositing={isDisabled}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -72,7 +74,7 @@ export function Button({
         variant={isCompact ? 'calloutStrong' : 'bodyStrong'}
         color={labelColor}
         align="center"
-        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.bar : MAX_FONT_SCALE.content}
+        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.bar : undefined}
         style={styles.label}
       >
         {label}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { FADE_DURATION_MS, RADIUS, SHADOW, SPACING, useThemedStyles, type Colors } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -36,6 +37,7 @@ export function Dialog({
   }
 
   useAndroidBack(true, cancel);
+  useAnnouncement(`${title}\n${message}`);
 
   return (
     <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.overlay}>
@@ -50,6 +52,8 @@ export function Dialog({
         role="alertdialog"
         aria-label={title}
         aria-modal
+        // A flattened view is not its children's parent, so VoiceOver's escape would miss it.
+        collapsable={false}
         onAccessibilityEscape={cancel}
         style={styles.dialog}
       >

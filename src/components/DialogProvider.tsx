@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Dialog, type DialogContent } from './Dialog';
+import { Underlay } from './Underlay';
 
 type Confirm = (content: DialogContent) => Promise<boolean>;
 
@@ -33,14 +34,8 @@ export function DialogProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      <View aria-hidden={request !== null} collapsable={false} style={styles.content}>
-        {children}
-      </View>
+      <Underlay isCovered={request !== null}>{children}</Underlay>
       {request && <Dialog {...request.content} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SPACING, TONE_ROLES, useColors, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,8 +29,9 @@ export function EmptyState({
 }: EmptyStateProps) {
   const colors = useColors();
   const { foreground, background } = TONE_ROLES[tone];
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View style={styles.container}>
       {illustration}
       {icon && (
         <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>

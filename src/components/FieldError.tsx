@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite" style={styles.row}>
+    <View role="alert" style={styles.row}>
       <View style={styles.icon}>
         <Icon name="alert-circle" size="small" color="danger" />
       </View>

@@ -27,6 +27,13 @@ export function Group({ caption, accessory, children }: GroupProps) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  captionRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  caption: { flex: 1 },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  caption: { flexShrink: 1 },
 });

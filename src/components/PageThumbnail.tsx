@@ -1,5 +1,5 @@
 import { memo, useId, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Image, Path, Rect, Text } from 'react-native-svg';
 import type { CvContent } from '../generated';
 import { getFont } from '../pdf/fonts/font';
@@ -24,7 +24,7 @@ function FirstPage({ cv, photoUri, width, detail }: PageThumbnailProps) {
   );
 
   return (
-    <View aria-hidden pointerEvents="none">
+    <View aria-hidden style={styles.page}>
       <Svg
         width={width}
         height={width / PAGE_ASPECT_RATIO}
@@ -103,3 +103,7 @@ function PagePhoto({ item: { x, y, diameter }, uri }: { item: PhotoItem; uri: st
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { pointerEvents: 'none' },
+});

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { GUTTER, SIZE, SPACING, useColors } from '../theme';
+import { GUTTER, MAX_FONT_SCALE, SIZE, SPACING, useColors } from '../theme';
+import { MaxFontScaleContext } from './AppText';
 import { EdgeFade } from './EdgeFade';
 
 /** The centred reading column, with the screen's side gutters. */
@@ -37,13 +38,13 @@ export function Screen({ header, footer, floating, background = 'canvas', childr
     >
       <View style={[styles.bar, { paddingTop: insets.top }]}>
         {header && <EdgeFade side="bottom" height={SPACING.md} color={backgroundColor} />}
-        {header && <View style={[COLUMN_STYLE, styles.header]}>{header}</View>}
+        {header && <BarContent style={styles.header}>{header}</BarContent>}
       </View>
       <View style={styles.fill}>{children}</View>
       {footer && (
         <View style={[styles.bar, { paddingBottom: bottomInset }]}>
           <EdgeFade side="top" height={SPACING.lg} color={backgroundColor} />
-          <View style={[COLUMN_STYLE, styles.footer]}>{footer}</View>
+          <BarContent style={styles.footer}>{footer}</BarContent>
         </View>
       )}
       {floating && (
@@ -52,8 +53,16 @@ export function Screen({ header, footer, floating, background = 'canvas', childr
         </View>
       )}
       {floating && (
-        <View style={[COLUMN_STYLE, styles.floating, { bottom: bottomInset }]}>{floating}</View>
+        <BarContent style={[styles.floating, { bottom: bottomInset }]}>{floating}</BarContent>
       )}
+    </View>
+  );
+}
+
+function BarContent({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+  return (
+    <View style={[COLUMN_STYLE, style]}>
+      <MaxFontScaleContext value={MAX_FONT_SCALE.bar}>{children}</MaxFontScaleContext>
     </View>
   );
 }

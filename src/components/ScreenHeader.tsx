@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_FONT_SCALE, SIZE, SPACING } from '../theme';
+import { SIZE, SPACING } from '../theme';
 import { AppText } from './AppText';
 
 interface ScreenHeaderProps {
@@ -19,26 +19,16 @@ export function ScreenHeader({
   leading,
   trailing,
 }: ScreenHeaderProps) {
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.bar };
+  const textProps = { numberOfLines: 1, align: isLarge ? 'left' : 'center' } as const;
   return (
     <View style={styles.row}>
       {!isLarge && <View style={styles.leading}>{leading}</View>}
-      <View style={isLarge ? styles.largeTitle : styles.title}>
-        <AppText
-          role="heading"
-          variant={isLarge ? 'largeTitle' : 'header'}
-          align={isLarge ? 'left' : 'center'}
-          {...textProps}
-        >
+      <View style={styles.title}>
+        <AppText role="heading" variant={isLarge ? 'largeTitle' : 'header'} {...textProps}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText
-            variant="secondary"
-            color="mutedText"
-            align={isLarge ? 'left' : 'center'}
-            {...textProps}
-          >
+          <AppText variant="secondary" color="mutedText" {...textProps}>
             {subtitle}
           </AppText>
         )}
@@ -52,6 +42,5 @@ const styles = StyleSheet.create({
   row: { height: SIZE.headerButton, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   leading: { minWidth: SIZE.headerButton },
   title: { flex: 1 },
-  largeTitle: { flex: 1 },
   trailing: { minWidth: SIZE.headerButton, alignItems: 'flex-end' },
 });

@@ -4,69 +4,47 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useSheetPresentation, type SheetPresentation } from '../hooks/useSheetPresentation';
 import { GUTTER, RADIUS, SPACING, useThemedStyles, type Colors } from '../theme';
 import { AppText } from './AppText';
+import { useSheetRegistration } from './SheetProvider';
+import { Touchable } from './Touchable';
 
 const MAX_SHEET_WIDTH = 520;
 
 /** A text input inside a sheet must be the sheet library's own, or the keyboard covers it. */
 export const IsInSheetContext = createContext(false);
 
-interface SheetProps {
+interface SheetProps extends SheetPresentation {
   title: string;
-  isOpen: boolean;
-  /** Called for a drag down, a tap on the backdrop and Android's back button. */
-  onClose: () => void;
-  /** Called when the opening animation has ended: the moment to focus a field. */
-  onOpened?: () => void;
-  /** Called when the closing animation has ended, however the sheet was closed. */
-  onClosed?: () => void;
   /** Mounted on each opening, in a portal: pass navigation callbacks in as props. */
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content, which scrolls when the screen is shorter. */
-export function Sheet({ title, isOpen, onClose, onOpened, onClosed, children }: SheetProps) {
+export function Sheet({ title, children, ...presentation }: SheetProps) {
+  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const window = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + SPACING.sm;
   const bottomInset = useBottomInset();
-  const modalRef = useRef<BottomSheetModal>(null);
-  // The library ignores the next `present` after a `dismiss` of a sheet that is already gone.
-  const isPresented = useRef(false);
+  const modalProps = useSheetPresentation(presentation);
+  const { isOpen, onClose } = presentation;
 
   useAndroidBack(isOpen, onClose);
-
-  useEffect(() => {
-    if (isOpen === isPresented.current) {
-      return;
-    }
-    isPresented.current = isOpen;
-    Keyboard.dismiss();
-    if (isOpen) {
-      modalRef.current?.present();
-    } else {
-      modalRef.current?.dismiss();
-    }
-  }, [isOpen]);
-
-  function handleDismiss() {
-    if (isPresented.current) {
-      isPresented.current = false;
-      onClose();
-    }
-    onClosed?.();
-  }
+  useSheetRegistration(isOpen);
+  useAnnouncement(isOpen ? title : undefined);
 
   return (
     <BottomSheetModal
-      ref={modalRef}
+      {...modalProps}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -80,8 +58,6 @@ export function Sheet({ title, isOpen, onClose, onOpened, onClosed, children }: 
         styles.sheet,
         { marginHorizontal: Math.max(0, (window.width - MAX_SHEET_WIDTH) / 2) },
       ]}
-      onChange={index => index === 0 && onOpened?.()}
-      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
         role="dialog"
@@ -91,7 +67,12 @@ export function Sheet({ title, isOpen, onClose, onOpened, onClosed, children }: 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       >
-        <View style={styles.handle} />
+        <Touchable
+          aria-label={t('common.close')}
+          hitSlop={SPACING.lg}
+          onPress={() => onClose()}
+          style={styles.handle}
+        />
         <AppText role="heading" variant="header" style={styles.title}>
           {title}
         </AppText>
@@ -101,24 +82,26 @@ export function Sheet({ title, isOpen, onClose, onOpened, onClosed, children }: 
   );
 }
 
+/** Not for screen readers, which would activate it with a tap at its centre, often on the sheet. */
 function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-      style={[style, styles.backdrop]}
-    />
+    <View aria-hidden style={styles.backdropFrame}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        onPress={Keyboard.dismiss}
+        style={[style, styles.backdrop]}
+      />
+    </View>
   );
 }
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
+    backdropFrame: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     backdrop: { backgroundColor: colors.backdrop },
     sheet: {
       overflow: 'hidden',

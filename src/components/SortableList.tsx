@@ -1,9 +1,10 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useSortableProps, type MoveHandler } from '../hooks/useSortableProps';
 import { SIZE, SPACING, useThemedStyles, type Colors } from '../theme';
 import { Icon } from './Icon';
+import { useScreenScrollRef } from './ScreenScrollView';
 
 interface SortableListProps<Item> {
   items: Item[];
@@ -20,6 +21,8 @@ export function SortableList<Item extends { id: string }>({
 }: SortableListProps<Item>) {
   const styles = useThemedStyles(createStyles);
   const sortableProps = useSortableProps(onMove);
+  const scrollRef = useScreenScrollRef();
+  const hasFocus = useRef(false);
   const isSortable = items.length > 1;
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
@@ -36,18 +39,33 @@ export function SortableList<Item extends { id: string }>({
     ),
     [isSortable, renderItem, styles],
   );
+
+  // A new row waits at the top of the list until it is measured, so the keyboard's own scroll to
+  // an `autoFocus` field in it goes to the wrong offset.
+  function revealFocusedInput() {
+    if (hasFocus.current) {
+      scrollRef?.current?.assureFocusedInputVisible();
+    }
+  }
+
   return (
-    <Sortable.Grid
-      {...sortableProps}
-      columns={1}
-      data={items}
-      renderItem={renderRow}
-      customHandle
-      dragActivationDelay={0}
-      activeItemScale={1.02}
-      enableActiveItemSnap={false}
-      overDrag="none"
-    />
+    <View
+      onFocus={() => (hasFocus.current = true)}
+      onBlur={() => (hasFocus.current = false)}
+      onLayout={revealFocusedInput}
+    >
+      <Sortable.Grid
+        {...sortableProps}
+        columns={1}
+        data={items}
+        renderItem={renderRow}
+        customHandle
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        enableActiveItemSnap={false}
+        overDrag="none"
+      />
+    </View>
   );
 }
 

@@ -1,10 +1,12 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
   FADE_DURATION_MS,
   GUTTER,
+  MAX_FONT_SCALE,
   RADIUS,
   SHADOW,
   SIZE,
@@ -37,11 +39,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   // Below the header, where neither the keyboard nor a screen's bottom controls cover it.
   const top = useSafeAreaInsets().top + SIZE.headerButton + SPACING.lg;
 
+  useAnnouncement(toast?.message);
+
   useEffect(() => {
     if (toast === null) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(null),
       DURATION_MS[toast.isError ? 'error' : 'success'],
@@ -64,7 +67,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
               size="medium"
               color="onPrimary"
             />
-            <AppText variant="calloutStrong" color="onPrimary" style={styles.message}>
+            <AppText
+              variant="calloutStrong"
+              color="onPrimary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+              style={styles.message}
+            >
               {toast.message}
             </AppText>
           </Animated.View>

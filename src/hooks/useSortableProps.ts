@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useServices } from './useServices';
 import { useScreenScrollRef } from '../components/ScreenScrollView';
+import { useServices } from './useServices';
 
 export type MoveHandler = (fromIndex: number, toIndex: number) => void;
 

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { SheetProvider } from '../components/SheetProvider';
 import { ConflictSheet } from '../screens/conflict/ConflictSheet';
 import { selectIsDraftOpen } from '../store/draftSelectors';
 import { draftClosed } from '../store/draftSlice';
@@ -37,10 +37,10 @@ export function SignedInRoot() {
       initialState={initialState}
       onStateChange={closeAbandonedDraft}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
         <ConflictSheet />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }
