@@ -2,6 +2,7 @@ import { createSession } from '../../src/api/accountApi';
 import { createApiClient } from '../../src/api/apiClient';
 import { zAccount } from '../../src/generated';
 import { createFakeServer, createProblem } from '../support/fakeServer';
+import { createNetworkError } from '../support/fakeServerTransport';
 
 const GET_ACCOUNT = { url: '/account' };
 
@@ -50,6 +51,19 @@ describe('errors', () => {
     await jest.advanceTimersByTimeAsync(120_000);
 
     expect(await failure).toEqual({ kind: 'timeout', elapsedMs: expectedMs });
+  });
+
+  it('takes a network error at the deadline for a timeout, as Android reports one', async () => {
+    jest.useFakeTimers({ now: 0 });
+    const { api } = await setUpClient();
+    async function failAtDeadline({ timeout }) {
+      jest.advanceTimersByTime(timeout);
+      throw createNetworkError();
+    }
+
+    const request = api.request({ ...GET_ACCOUNT, adapter: failAtDeadline });
+
+    await expect(request).rejects.toMatchObject({ kind: 'timeout' });
   });
 
   it("cancels a request on the caller's signal", async () => {

@@ -38,12 +38,13 @@ interface SessionContext {
   refreshPromise: Promise<void> | null;
 }
 
-function throwTransportError(error: unknown): never {
+function toTransportError(error: unknown, hasPassedDeadline: boolean): ApiError {
   if (axios.isCancel(error)) {
-    throw new ApiError('cancelled');
+    return new ApiError('cancelled');
   }
-  const isTimeout = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
-  throw new ApiError(isTimeout ? 'timeout' : 'network');
+  // React Native on Android reports an expired `timeout` as a plain network error.
+  const isTimeout = hasPassedDeadline || (axios.isAxiosError(error) && error.code === 'ETIMEDOUT');
+  return new ApiError(isTimeout ? 'timeout' : 'network');
 }
 
 function parseResponse<Body>({ status, data }: AxiosResponse, schema?: ZodType<Body>): Body {
@@ -74,7 +75,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   }
 
   function send(config: AxiosRequestConfig): Promise<AxiosResponse> {
-    return http.request(config).catch(throwTransportError);
+    const deadlineMs = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
+    return http.request(config).catch(error => {
+      throw toTransportError(error, Date.now() >= deadlineMs);
+    });
   }
 
   async function sendWithToken(context: SessionContext, config: AxiosRequestConfig) {

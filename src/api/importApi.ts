@@ -24,8 +24,6 @@ export async function requestImport(
       method: 'POST',
       url: '/import',
       data: form,
-      // Without it, axios labels a React Native form as URL-encoded, which Android refuses to send.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: IMPORT_TIMEOUT_MS,
       signal,
       onUploadProgress: event => onProgress(event.progress ?? 1),
