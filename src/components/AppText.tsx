@@ -20,7 +20,11 @@ export function AppText({
   ...props
 }: AppTextProps) {
   const colors = useColors();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const isTitle = variant === 'title' || variant === 'largeTitle';
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    isTitle ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.content,
+  );
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxFontScale}

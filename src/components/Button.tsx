@@ -14,7 +14,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SpringTouchable } from './SpringTouchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerOutline' | 'plain';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerOutline' | 'plain';
 
 const LABEL_COLORS: Record<ButtonVariant, ColorRole> = {
   primary: 'onPrimary',

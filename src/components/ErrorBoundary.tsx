@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
+import { ScreenScrollView } from './ScreenScrollView';
 
 interface ErrorBoundaryProps {
   /** Offered as a second button, for a screen that can be left. */
@@ -32,15 +33,17 @@ function ErrorScreen({ onRetry, onBack }: { onRetry: () => void; onBack?: () => 
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-      >
-        <Button label={t('common.retry')} onPress={onRetry} />
-        {onBack && <Button label={t('common.back')} variant="secondary" onPress={onBack} />}
-      </EmptyState>
+      <ScreenScrollView>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+        >
+          <Button label={t('common.retry')} onPress={onRetry} />
+          {onBack && <Button label={t('common.back')} variant="secondary" onPress={onBack} />}
+        </EmptyState>
+      </ScreenScrollView>
     </Screen>
   );
 }

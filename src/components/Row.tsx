@@ -9,7 +9,6 @@ interface RowProps extends Omit<TouchableProps, 'aria-label' | 'children'> {
   subtitle?: string;
   titleVariant?: TextVariant;
   titleColor?: ColorRole;
-  subtitleColor?: ColorRole;
   /** Truncates the title and the subtitle. They wrap by default. */
   lineCount?: number;
   leading?: ReactNode;
@@ -24,7 +23,6 @@ export function Row({
   subtitle,
   titleVariant = 'body',
   titleColor = 'text',
-  subtitleColor = 'mutedText',
   lineCount,
   leading,
   trailing,
@@ -39,7 +37,7 @@ export function Row({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color={subtitleColor} numberOfLines={lineCount}>
+          <AppText variant="secondary" color="mutedText" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         ) : null}

@@ -13,11 +13,10 @@ const PULSE = { opacity: 0.45, durationMs: 900 };
 interface SkeletonProps {
   width: DimensionValue;
   height?: DimensionValue;
-  radius?: number;
 }
 
 /** A pulsing block that holds the geometry of content that is loading. */
-export function Skeleton({ width, height = 13, radius = RADIUS.page }: SkeletonProps) {
+export function Skeleton({ width, height = 13 }: SkeletonProps) {
   const colors = useColors();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -28,7 +27,10 @@ export function Skeleton({ width, height = 13, radius = RADIUS.page }: SkeletonP
 
   return (
     <Animated.View
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
+      style={[
+        { width, height, borderRadius: RADIUS.page, backgroundColor: colors.border },
+        pulseStyle,
+      ]}
     />
   );
 }
