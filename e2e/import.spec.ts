@@ -102,7 +102,7 @@ test.describe('from the Editor', () => {
     ['11 pages', () => createTextUpload(CV_TEXT, 11), /more than 10 pages/],
     ['a PDF without text', () => createTextUpload(''), /scan or a photo/],
     ['a damaged PDF', () => createUpload(Buffer.from('%PDF-1.7\n1 0 obj')), /damaged/],
-    ['a file that is not a PDF', () => createUpload(Buffer.from(CV_TEXT)), /not a PDF/],
+    ['a file that is not a PDF', () => createUpload(Buffer.from(CV_TEXT)), /isn't a PDF/],
   ] as const;
 
   for (const [name, createFile, cause] of refusals) {

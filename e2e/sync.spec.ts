@@ -97,7 +97,7 @@ test('letting go of a CV deleted on another phone leaves its editor', async ({
   await typeHeadline(page, t, 'Mine');
   await pressButton(page, 'Save');
 
-  await pressButton(page, 'Let it go');
+  await pressButton(page, 'Delete it here too');
 
   await expect(page.getByText('No CVs yet')).toBeVisible();
 });

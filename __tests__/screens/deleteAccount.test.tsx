@@ -140,7 +140,7 @@ describe('confirming the deletion', () => {
     await setOnline(services, false);
 
     expect(screen.getByRole('button', { name: SUBMIT })).toBeDisabled();
-    expect(screen.getByText('Connect to the internet to delete your account.')).toBeOnTheScreen();
+    expect(screen.getByText("You're offline. Connect to delete your account.")).toBeOnTheScreen();
   });
 
   it('disables the button until a download has been shared', async () => {
@@ -214,7 +214,7 @@ describe('when the deletion fails', () => {
 
   it('says so and keeps the CVs on the phone', async () => {
     await failDeletion(createProblem(500, 'internal_error'));
-    expect(screen.getByText(/^We couldn't confirm the deletion/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn't confirm the deletion/)).toBeOnTheScreen();
 
     await pressButton('Back');
     await pressButton('Back');

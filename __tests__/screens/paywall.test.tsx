@@ -34,7 +34,7 @@ describe('the offer', () => {
       screen.getByRole('radio', { name: 'Yearly, $29.99, $2.50 a month, Save 49%' }),
     ).toBeChecked();
     expect(
-      screen.getByRole('radio', { name: 'Monthly, $4.99, Cancel any time' }),
+      screen.getByRole('radio', { name: 'Monthly, $4.99, Cancel at any time' }),
     ).not.toBeChecked();
   });
 

@@ -36,7 +36,7 @@ describe('Sign-in', () => {
 
     await pressButton(GOOGLE);
 
-    expect(screen.queryByText("We couldn't sign you in.")).toBeNull();
+    expect(screen.queryByText("Couldn't sign you in.")).toBeNull();
     expect(screen.getByRole('button', { name: GOOGLE })).toBeEnabled();
   });
 
@@ -46,7 +46,7 @@ describe('Sign-in', () => {
 
     await pressButton(GOOGLE);
 
-    expect(screen.getByText("We couldn't sign you in.")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't sign you in.")).toBeOnTheScreen();
   });
 
   it('retries with the provider that failed', async () => {

@@ -52,7 +52,7 @@ test('Paywall at Share', async ({ page, phone, account, t, capture }) => {
 test('Paywall from Settings', async ({ page, phone, account, t, capture }) => {
   await phone.signIn(account);
   await getButton(page, t('settings.title')).click();
-  await getButton(page, t('settings.plan.goPro')).click();
+  await getButton(page, t('common.goPro')).click();
   await capture('paywall-upgrade');
 
   const endInterception = await interceptApi(page, 'POST /entitlement/purchases', dropRequest);

@@ -98,7 +98,7 @@ it('keeps an over-long message whole and disables Send', async () => {
 
 it.each([
   ['a lost connection', 'dropRequest', /Couldn't reach the assistant/],
-  ['a model failure', createProblem(502, 'model_failed'), /didn't count toward your allowance/],
+  ['a model failure', createProblem(502, 'model_failed'), /didn't count towards your allowance/],
   ['a model timeout', createProblem(504, 'model_timeout'), /took too long/],
   ['a missing model', createProblem(503, 'model_unavailable'), /isn't available right now/],
   ['a rate limit', createProblem(429, 'rate_limited'), /Too many requests/],

@@ -83,7 +83,7 @@ describe('an unreadable file', () => {
 
     await importPdf({ pdf: createPickedPdf({ appendToForm }) });
 
-    expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn't be opened/)).toBeOnTheScreen();
   });
 });
 

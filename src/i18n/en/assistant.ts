@@ -2,7 +2,7 @@ export const assistant = {
   title: 'Assistant',
   welcome: {
     title: 'Say it in your own words',
-    message: 'I put it in the right section, and ask when something is missing.',
+    message: "I'll put it in the right section, and ask if anything is missing.",
     exampleHint: 'Puts this example in the message box',
     privacy:
       "Your messages and this CV's text go to Sayfa's server and its AI model. Your photo doesn't, and the chat isn't stored.",
@@ -23,7 +23,6 @@ export const assistant = {
   tooLong: '{{length}} of {{limit}} characters. Shorten it to send.',
   offline: "You're offline. Connect to send a message.",
   exhausted: "You've used today's messages.",
-  getMore: 'Get more with Pro',
   applied: 'The assistant changed your draft.',
   replied: 'The assistant has replied.',
   status: { added: 'Added', changed: 'Changed', removed: 'Removed' },
@@ -38,9 +37,9 @@ export const assistant = {
   failures: {
     network: "Couldn't reach the assistant. Check your connection.",
     timeout: 'The assistant took too long to answer.',
-    server: "The assistant couldn't answer. This message didn't count toward your allowance.",
+    server: "The assistant couldn't answer. This message didn't count towards your allowance.",
     unavailable: "The assistant isn't available right now. You can still edit your CV yourself.",
-    rateLimited: 'Too many requests at once. Wait a minute first.',
+    rateLimited: 'Too many requests. Wait a while, then try again.',
     invalidDraft: 'Part of your CV is too long to send. Shorten it in the editor first.',
     draftChanged: 'You edited that part of your CV in the meantime, so nothing was changed.',
   },

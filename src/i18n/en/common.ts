@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  goPro: 'Go Pro',
   loading: 'Loading',
   moveUp: 'Move up',
   moveDown: 'Move down',
@@ -14,10 +15,11 @@ export const common = {
   undo: 'Undo',
   personalSection: 'Personal',
   cvTitle: 'Title',
+  cvTitlePlaceholder: 'e.g. Design roles',
   cvLanguage: 'CV language',
   crash: {
     title: 'Something went wrong',
-    message: 'This screen could not be shown. Your CVs are safe.',
+    message: "This screen couldn't be shown. Your CVs are safe.",
   },
   discard: {
     title: 'Discard changes?',

@@ -2,7 +2,7 @@ export const conflict = {
   editedElsewhere: {
     title: 'Edited on another phone',
     message:
-      "“{{title}}” has two versions. Keep yours, or reload the other phone's. The one you don't choose is replaced.",
+      "“{{title}}” has two versions. Keep yours, or reload the other phone's. The other version is deleted.",
     mine: 'Keep mine',
     theirs: 'Reload',
   },
@@ -10,7 +10,7 @@ export const conflict = {
     title: 'Deleted on another phone',
     message: '“{{title}}” was deleted on another phone, but you have changes to it on this one.',
     mine: 'Keep as a new CV',
-    theirs: 'Let it go',
+    theirs: 'Delete it here too',
   },
   editedBeforeDeletion: {
     title: 'Newer edits on another phone',
@@ -29,7 +29,7 @@ export const conflict = {
   },
   differences: 'What differs',
   parts: { template: 'Template', photo: 'Photo' },
-  unsavedEdits: '“{{choice}}” also discards your unsaved edits.',
+  unsavedEdits: '“{{choice}}” also discards your unsaved changes.',
   later: 'Decide later',
   review: 'Choose what to keep',
 };

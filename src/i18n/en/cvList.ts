@@ -36,14 +36,13 @@ export const cvList = {
   storageFailed: "Couldn't save the change on this phone. Free up some space and try again.",
   confirmDelete: {
     title: 'Delete this CV?',
-    message: "“{{title}}” will be deleted from all your devices. This can't be undone.",
+    message: "“{{title}}” will be deleted from all your phones. This can't be undone.",
   },
   limit: {
     title: 'You have {{limit}} CVs',
     message: "That's the most an account can hold. Delete one you no longer need to add another.",
   },
   newCvSheet: {
-    titlePlaceholder: 'For example, Design roles',
     startWith: 'Start with',
     blank: 'A blank CV',
     blankHint: 'Start from scratch',

@@ -14,7 +14,7 @@ export const deleteAccount = {
   accountData: 'Sign-in, settings and usage history',
   keptRecord: 'We keep one record as proof: a random ID and the date of deletion.',
   subscription:
-    'Deleting your account does not cancel Pro. The store keeps billing until you cancel there.',
+    "Deleting your account doesn't cancel Pro. The store keeps billing until you cancel there.",
   manageSubscription: 'Manage subscription',
   downloadFirst: 'Download my data first',
   word: 'DELETE',
@@ -22,6 +22,6 @@ export const deleteAccount = {
   submit: 'Delete my account',
   deleting: 'Deleting…',
   retry: 'Try deleting again',
-  offline: 'Connect to the internet to delete your account.',
-  failed: "We couldn't confirm the deletion. Nothing has been removed from this phone.",
+  offline: "You're offline. Connect to delete your account.",
+  failed: "Couldn't confirm the deletion. Nothing has been removed from this phone.",
 };

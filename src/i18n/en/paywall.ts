@@ -36,7 +36,7 @@ export const paywall = {
     yearly: 'Yearly',
     saving: 'Save {{percent}}%',
     monthlyEquivalent: '{{price}} a month',
-    cancelAnyTime: 'Cancel any time',
+    cancelAnyTime: 'Cancel at any time',
   },
   renewalTerms: {
     monthly: 'Renews monthly until you cancel in the store.',

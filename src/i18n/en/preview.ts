@@ -17,9 +17,9 @@ export const preview = {
     save: "Couldn't save the PDF.",
   },
   missingName: {
-    notice: 'Your CV needs your name before you share it.',
+    notice: 'Add your name to share the PDF.',
     title: 'Add your name first',
-    message: 'It heads the first page and names the file.',
+    message: 'It goes at the top of the first page and in the file name.',
     action: 'Add name',
   },
   invalidField: {

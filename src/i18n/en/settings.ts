@@ -6,7 +6,6 @@ export const settings = {
     signedInWith: { platform: 'Signed in with Apple', google: 'Signed in with Google' },
     renews: 'Renews on {{date}} unless you cancel.',
     expired: 'Pro ended on {{date}}.',
-    goPro: 'Go Pro',
     manage: 'Manage',
     assistantMessages: 'Assistant messages',
     pdfImports: 'PDF imports',
@@ -22,7 +21,7 @@ export const settings = {
     failed: "Couldn't prepare your data. Try again.",
     fromCacheTitle: 'This copy may be incomplete',
     fromCacheMessage:
-      "We couldn't sync first, so the file has only what's on this phone. Download it again online to include changes from your other devices.",
+      "We couldn't sync first, so the file has only what's on this phone. Download it again online to include changes from your other phones.",
   },
   signOut: {
     action: 'Sign out',

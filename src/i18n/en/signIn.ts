@@ -3,7 +3,7 @@ export const signIn = {
   description: 'Enter your details once, pick a design and share a clean A4\u00A0PDF.',
   continueWith: { platform: 'Continue with Apple', google: 'Continue with Google' },
   offline: 'Connect to sign in',
-  failed: "We couldn't sign you in.",
+  failed: "Couldn't sign you in.",
   notices: {
     accountDeleted: 'Your account and all its data have been deleted.',
     sessionExpired: 'Your session has ended. Sign in again to pick up where you left off.',

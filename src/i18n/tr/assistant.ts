@@ -4,7 +4,7 @@ export const assistant: typeof english = {
   title: 'Asistan',
   welcome: {
     title: 'Siz anlatın, ben yazayım',
-    message: 'Doğru bölüme ben yerleştiririm, eksik bilgi varsa sorarım.',
+    message: 'Anlattıklarınızı doğru bölüme eklerim, eksik bilgi varsa sorarım.',
     exampleHint: 'Bu örneği mesaj kutusuna yazar',
     privacy:
       "Mesajlarınız ve bu CV'nin metni Sayfa'nın sunucusuna ve yapay zekâ modeline gider. Fotoğrafınız gitmez, sohbet saklanmaz.",
@@ -24,8 +24,7 @@ export const assistant: typeof english = {
   remaining_other: 'Bugün kalan mesaj hakkınız: {{remaining}}/{{count}}',
   tooLong: '{{length}}/{{limit}} karakter. Göndermek için kısaltın.',
   offline: 'Mesaj göndermek için internete bağlanın.',
-  exhausted: 'Bugünkü mesaj hakkınız doldu.',
-  getMore: 'Pro ile daha fazlasını alın',
+  exhausted: 'Bugünkü mesaj hakkınız bitti.',
   applied: 'Asistan taslağınızı değiştirdi.',
   replied: 'Asistan yanıt verdi.',
   status: { added: 'Eklendi', changed: 'Değişti', removed: 'Silindi' },
@@ -39,13 +38,13 @@ export const assistant: typeof english = {
     confirm: 'Tümünü geri al',
   },
   failures: {
-    network: 'Asistana ulaşılamadı. Bağlantınızı kontrol edin.',
+    network: 'Asistana ulaşılamadı. İnternet bağlantınızı kontrol edin.',
     timeout: 'Asistan zamanında yanıt veremedi.',
-    server: 'Asistan yanıt veremedi. Bu mesaj hakkınızdan düşülmedi.',
+    server: 'Asistan yanıt veremedi. Mesaj hakkınızdan düşülmedi.',
     unavailable:
       "Asistan şu anda kullanılamıyor. CV'nizi kendiniz düzenlemeye devam edebilirsiniz.",
-    rateLimited: 'Kısa sürede çok fazla istek gönderildi. Bir dakika bekleyin.',
-    invalidDraft: "CV'nizin bir bölümü gönderilemeyecek kadar uzun. Önce düzenleyicide kısaltın.",
+    rateLimited: 'Çok fazla istek gönderildi. Bir süre bekleyip tekrar deneyin.',
+    invalidDraft: "CV'nizin bir bölümü gönderilemeyecek kadar uzun. Önce o bölümü kısaltın.",
     draftChanged: "Bu arada CV'nizin o bölümünü düzenlediğiniz için hiçbir şey değiştirilmedi.",
   },
 };

@@ -4,14 +4,14 @@ export const conflict: typeof english = {
   editedElsewhere: {
     title: 'Başka telefonda düzenlendi',
     message:
-      '“{{title}}” için iki sürüm var. Sizinkini tutun ya da diğer telefondakini yükleyin. Seçmediğiniz sürüm silinir.',
-    mine: 'Benimkini tut',
+      '“{{title}}” için iki sürüm var. Bu telefondakini koruyun ya da diğerini yükleyin. Seçmediğiniz sürüm silinir.',
+    mine: 'Benimkini koru',
     theirs: 'Diğerini yükle',
   },
   deletedElsewhere: {
     title: 'Başka telefonda silindi',
     message: '“{{title}}” başka bir telefonda silindi, ancak bu telefonda değişiklikleriniz var.',
-    mine: 'Yeni CV olarak tut',
+    mine: 'Yeni CV olarak koru',
     theirs: 'Buradan da sil',
   },
   editedBeforeDeletion: {
@@ -19,13 +19,13 @@ export const conflict: typeof english = {
     message:
       '“{{title}}” bu telefonda silindi, ancak başka bir telefonda yapılmış, henüz görmediğiniz değişiklikler var.',
     mine: 'Yine de sil',
-    theirs: "CV'yi tut",
+    theirs: "CV'yi koru",
   },
   thisPhone: 'Bu telefon',
   otherPhone: 'Diğer telefon',
   deleted: 'Silindi',
   changedAt: { today: 'Bugün, {{time}}', yesterday: 'Dün, {{time}}', other: '{{date}}, {{time}}' },
-  differences: 'Farklı olanlar',
+  differences: 'Farklar',
   parts: { template: 'Şablon', photo: 'Fotoğraf' },
   unsavedEdits: '“{{choice}}” kaydedilmemiş değişikliklerinizi de siler.',
   later: 'Sonra karar ver',

@@ -3,11 +3,11 @@ import type { cvList as english } from '../en/cvList';
 export const cvList: typeof english = {
   title: "CV'lerim",
   newCv: 'Yeni CV',
-  offline: 'Çevrimdışısınız. Sonra eşitlenecek.',
+  offline: 'Çevrimdışısınız. Değişiklikler daha sonra eşitlenecek.',
   refreshFailed: "CV'leriniz yenilenemedi.",
   empty: {
     title: "Henüz CV'niz yok",
-    message: "Sıfırdan başlayın ya da eski CV'nizi PDF'ten aktarın.",
+    message: "Sıfırdan başlayın ya da eski CV'nizi PDF'den aktarın.",
   },
   loadFailed: {
     title: "CV'leriniz yüklenemedi",
@@ -15,10 +15,15 @@ export const cvList: typeof english = {
   },
   loadOffline: {
     title: 'Çevrimdışısınız',
-    message: "CV'leriniz bağlantı gelince görünecek. Bu arada yeni bir CV oluşturabilirsiniz.",
+    message:
+      "CV'leriniz internete bağlandığınızda görünecek. Bu arada yeni bir CV oluşturabilirsiniz.",
   },
-  edited: { today: 'Bugün düzenlendi', yesterday: 'Dün düzenlendi', other: 'Düzenlendi: {{date}}' },
-  waitingToSync: 'Eşitleme bekliyor',
+  edited: {
+    today: 'Bugün düzenlendi',
+    yesterday: 'Dün düzenlendi',
+    other: 'Son düzenleme: {{date}}',
+  },
+  waitingToSync: 'Eşitlenmeyi bekliyor',
   syncing: 'Eşitleniyor',
   refused: {
     cvLimit: "Eşitlenemedi: hesabınız dolu. Yer açmak için başka bir CV'yi silin.",
@@ -38,7 +43,7 @@ export const cvList: typeof english = {
   storageFailed: 'Değişiklik telefona kaydedilemedi. Yer açıp tekrar deneyin.',
   confirmDelete: {
     title: 'Bu CV silinsin mi?',
-    message: '“{{title}}” tüm cihazlarınızdan silinecek. Bu işlem geri alınamaz.',
+    message: '“{{title}}” tüm telefonlarınızdan silinecek. Bu işlem geri alınamaz.',
   },
   limit: {
     title: "{{limit}} CV'niz var",
@@ -46,16 +51,15 @@ export const cvList: typeof english = {
       'Bir hesapta daha fazla CV tutulamaz. Yenisini eklemek için kullanmadığınız birini silin.',
   },
   newCvSheet: {
-    titlePlaceholder: 'Örneğin, Tasarım başvuruları',
     startWith: 'Nasıl başlayalım?',
     blank: 'Boş CV',
     blankHint: 'Sıfırdan başlayın',
-    fromPdf: "PDF'ten doldur",
+    fromPdf: "PDF'den doldur",
     fromPdfHint: "Eski CV'nizi kullanın",
     importsLeft_one: 'Bugün {{count}} hak kaldı',
     importsLeft_other: 'Bugün {{count}} hak kaldı',
-    noImportsLeft: 'Bugünkü hak doldu',
-    needsConnection: 'Bağlantı gerekir',
+    noImportsLeft: 'Bugünkü hak bitti',
+    needsConnection: 'İnternet gerekir',
     create: 'CV oluştur',
   },
 };

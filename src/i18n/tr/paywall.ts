@@ -12,18 +12,18 @@ export const paywall: typeof english = {
     },
     assistant: {
       title: 'Asistanla devam edin',
-      message: 'Bugünkü ücretsiz mesajlarınız bitti.',
+      message: 'Bugünkü ücretsiz mesaj hakkınız bitti.',
     },
     import: {
       title: 'Daha fazla PDF aktarın',
-      message: 'Bugünkü ücretsiz aktarımlarınız bitti.',
+      message: 'Bugünkü ücretsiz aktarım hakkınız bitti.',
     },
     upgrade: {
       title: 'Sayfa Pro ile daha fazlası',
-      message: 'Tüm şablonlar, daha çok günlük hak.',
+      message: 'Tüm şablonlar ve her gün daha çok hak.',
     },
   },
-  expiredOn: 'Aboneliğiniz {{date}} günü bitti.',
+  expiredOn: 'Aboneliğiniz {{date}} tarihinde sona erdi.',
   comparison: {
     free: 'Ücretsiz',
     templates: 'Paylaşılabilen şablon',
@@ -50,7 +50,7 @@ export const paywall: typeof english = {
   },
   subscribe: 'Abone ol',
   purchasing: 'İşlem tamamlanıyor…',
-  restore: 'Geri yükle',
+  restore: 'Aboneliği geri yükle',
   freeTemplates: 'Ücretsiz şablonlar',
   activate: "Pro'yu etkinleştir",
   activating: 'Pro etkinleştiriliyor…',
@@ -59,15 +59,15 @@ export const paywall: typeof english = {
   plansFailed: 'Fiyatlar yüklenemedi.',
   outcomes: {
     cancelled: 'İşlem iptal edildi. Sizden ücret alınmadı.',
-    purchaseFailed: 'Satın alma tamamlanamadı. Tekrar deneyin.',
+    purchaseFailed: 'İşlem tamamlanamadı. Tekrar deneyin.',
     restoreFailed: 'Mağazaya ulaşılamadı. Tekrar deneyin.',
-    nothingToRestore: 'Bu mağaza hesabında geri yüklenecek bir satın alım yok.',
+    nothingToRestore: 'Bu mağaza hesabında geri yüklenecek bir abonelik yok.',
     expired: 'Önceki aboneliğiniz sona ermiş. Yeni bir plan seçebilirsiniz.',
     unconfirmed: 'Ödemeniz alındı ancak Pro henüz etkinleşmedi. Yeniden ödeme yapmanız gerekmez.',
-    unreachable: 'Önceki satın alımınız kontrol edilemedi. Birazdan tekrar deneyin.',
-    inUse: 'Bu satın alım başka bir Sayfa hesabına ait. Kullanmak için o hesapla giriş yapın.',
+    unreachable: 'Önceki aboneliğiniz kontrol edilemedi. Biraz sonra tekrar deneyin.',
+    inUse: 'Bu abonelik başka bir Sayfa hesabına ait. Kullanmak için o hesapla giriş yapın.',
     invalid:
-      'Mağaza bu satın alımı doğrulamadı. Ücret alındıysa geri yüklemeyi deneyin veya mağazadan iade isteyin.',
+      'Mağaza bu işlemi doğrulamadı. Ücret alındıysa aboneliği geri yüklemeyi deneyin veya mağazadan iade isteyin.',
   },
   success: {
     title: 'Sayfa Pro etkin',

@@ -1,30 +1,29 @@
 import type { pdfImport as english } from '../en/pdfImport';
 
 export const pdfImport: typeof english = {
-  title: "PDF'ten doldur",
+  title: "PDF'den doldur",
   intro: {
     title: "Elinizdeki CV'den başlayın",
     message:
-      'En fazla {{pageCount}} sayfalık bir PDF seçin. Sunucumuz metni bir yapay zekâ modeline okutur, dosyayı saklamaz.',
+      'En fazla {{pageCount}} sayfalık bir PDF seçin. Metnini bir yapay zekâ modeli okur; dosya sunucumuzda saklanmaz.',
     choose: 'PDF seç',
   },
-  remaining_one: 'Bugün {{count}} aktarım hakkınız var',
-  remaining_other: 'Bugün {{count}} aktarım hakkınız var',
+  remaining_one: 'Bugün {{count}} aktarım hakkınız kaldı',
+  remaining_other: 'Bugün {{count}} aktarım hakkınız kaldı',
   progress: {
-    uploading: 'Yükleniyor',
+    uploading: 'PDF gönderiliyor',
     reading: "CV'niz okunuyor",
-    hint: 'Uzun bir CV bir iki dakika sürebilir. Eklenmeden önce her şeyi göreceksiniz.',
+    hint: "Uzun CV'lerde işlem bir iki dakika sürebilir. Eklenmeden önce her şeyi göreceksiniz.",
   },
   review: {
     title: 'Gözden geçirin',
     intro:
       '<file/> dosyasında bunları bulduk. Eklemek istediklerinizi seçin. Siz kaydedene kadar hiçbir şey saklanmaz.',
-    dropped_one: "PDF'te bulamadığımız {{count}} bilgi listeye alınmadı.",
-    dropped_other: "PDF'te bulamadığımız {{count}} bilgi listeye alınmadı.",
-    marked_one: '{{count}} öğenin eklenmeden önce düzeltilmesi gerekiyor. Aşağıda öğeye dokunun.',
-    marked_other:
-      '{{count}} öğenin eklenmeden önce düzeltilmesi gerekiyor. Aşağıda öğelere dokunun.',
-    allPresent: "Bu PDF'teki her şey zaten CV'nizde var.",
+    dropped_one: "PDF'de bulamadığımız {{count}} bilgi listeye alınmadı.",
+    dropped_other: "PDF'de bulamadığımız {{count}} bilgi listeye alınmadı.",
+    marked_one: '{{count}} öğede eksik veya hata var. Düzeltmek için öğeye dokunun.',
+    marked_other: '{{count}} öğede eksik veya hata var. Düzeltmek için öğelere dokunun.',
+    allPresent: "Bu PDF'deki her şey zaten CV'nizde var.",
     selectAll: 'Tümünü seç',
     clearAll: 'Seçimi kaldır',
     replaces: '{{label}} · {{value}} yerine',
@@ -36,13 +35,13 @@ export const pdfImport: typeof english = {
     highlights_one: '{{count}} madde',
     highlights_other: '{{count}} madde',
     sectionFull: 'Bu bölüm en fazla {{limit}} öğe alır. Yer açmak için birinin seçimini kaldırın.',
-    apply_one: '{{count}} öğeyi uygula',
-    apply_other: '{{count}} öğeyi uygula',
+    apply_one: '{{count}} öğeyi ekle',
+    apply_other: '{{count}} öğeyi ekle',
     nothingChecked: 'Seçili öğe yok',
-    applied_one: '{{count}} öğe uygulandı. Kaydetmeyi unutmayın.',
-    applied_other: '{{count}} öğe uygulandı. Kaydetmeyi unutmayın.',
+    applied_one: '{{count}} öğe eklendi. Kaydetmeyi unutmayın.',
+    applied_other: '{{count}} öğe eklendi. Kaydetmeyi unutmayın.',
     discardMessage:
-      "Bu PDF'ten hiçbir şey eklenmedi. Yeniden okutmak bir aktarım hakkı daha kullanır.",
+      "Bu PDF'den hiçbir şey eklenmedi. Yeniden okutursanız bir aktarım hakkınız daha kullanılır.",
     fixHint: 'Öğeyi düzeltmek için açar',
   },
   fixes: {
@@ -75,12 +74,11 @@ export const pdfImport: typeof english = {
   },
   nothingFound: {
     title: 'Eklenecek bir şey yok',
-    message: "Bu PDF'te CV bilgisi bulamadık. Doğru dosyayı seçtiğinizden emin olun.",
+    message: "Bu PDF'de CV bilgisi bulamadık. Doğru dosyayı seçtiğinizden emin olun.",
   },
   allowanceReached: {
     title: 'Bugünkü aktarım hakkınız bitti',
     proOffer: 'Pro ile günde {{limit}} PDF aktarabilirsiniz.',
-    goPro: "Pro'ya geç",
   },
   offline: {
     title: 'Çevrimdışısınız',
@@ -89,11 +87,11 @@ export const pdfImport: typeof english = {
   },
   rateLimited: {
     title: 'Çok fazla istek gönderildi',
-    message: 'Bir dakika bekleyip tekrar deneyin.',
+    message: 'Bir süre bekleyip tekrar deneyin.',
   },
   serverError: {
     title: 'Aktarım tamamlanamadı',
-    message: "Sunucudan beklenen yanıt gelmedi. CV'nizde hiçbir şey değişmedi.",
+    message: "Sunucumuzda bir sorun oluştu. CV'nizde hiçbir şey değişmedi.",
   },
   chooseAnother: 'Başka bir PDF seç',
   backToEditor: 'Elle doldur',

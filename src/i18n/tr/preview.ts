@@ -19,7 +19,7 @@ export const preview: typeof english = {
     save: 'PDF kaydedilemedi.',
   },
   missingName: {
-    notice: "Paylaşmadan önce CV'nize adınızı ekleyin.",
+    notice: "PDF'yi paylaşmak için adınızı ekleyin.",
     title: 'Önce adınızı ekleyin',
     message: 'Adınız ilk sayfanın başında ve dosya adında yer alır.',
     action: 'Adımı ekle',
@@ -30,17 +30,17 @@ export const preview: typeof english = {
     action: 'Düzelt',
   },
   missingPhoto: {
-    notice: "Fotoğrafınız henüz bu telefona inmediği için PDF'de yok.",
-    title: 'Fotoğrafınız henüz inmedi',
+    notice: "Fotoğrafınız henüz bu telefona indirilmediği için PDF'de yok.",
+    title: 'Fotoğrafınız henüz indirilmedi',
     message:
-      'Bu telefon ve fotoğrafı eklediğiniz telefon internete bağlandığında iner. Dilerseniz düzenleyicide yeniden seçebilirsiniz.',
+      'Bu telefon ve fotoğrafı eklediğiniz telefon internete bağlandığında indirilir. İsterseniz fotoğrafı yeniden seçebilirsiniz.',
     action: 'Fotoğrafsız devam et',
     retryFailed: 'Fotoğraf henüz indirilemedi.',
   },
   unsupportedCharacters: {
     notice: "Şu karakterler PDF'de yer almayacak: {{characters}}",
     title: 'Bazı karakterler yer almayacak',
-    message: 'Yazı tiplerinde şunlar yok:\n{{characters}}',
+    message: "PDF'nin yazı tiplerinde şu karakterler yok:\n{{characters}}",
     action: 'Yine de devam et',
     truncated: '{{characters}} ve {{count}} karakter daha',
   },

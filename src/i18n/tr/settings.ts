@@ -11,10 +11,9 @@ export const settings: typeof english = {
     signedInWith: { platform: 'Apple hesabı', google: 'Google hesabı' },
     renews: 'İptal etmezseniz {{date}} tarihinde yenilenir.',
     expired: 'Pro aboneliğiniz {{date}} tarihinde sona erdi.',
-    goPro: "Pro'ya geç",
     manage: 'Yönet',
     assistantMessages: 'Asistan mesajı',
-    pdfImports: "PDF'ten doldurma",
+    pdfImports: 'PDF aktarımı',
     remaining: 'Kalan: {{remaining}}/{{limit}}',
     loadFailed: 'Plan bilginiz yüklenemedi.',
     storeFailed: 'Mağaza açılamadı. Mağaza hesabınızdaki Abonelikler bölümüne bakın.',
@@ -27,7 +26,7 @@ export const settings: typeof english = {
     failed: 'Verileriniz hazırlanamadı. Tekrar deneyin.',
     fromCacheTitle: 'Bu kopya eksik olabilir',
     fromCacheMessage:
-      'Eşitleme yapılamadığı için dosyada yalnızca bu telefondaki veriler var. Diğer cihazlarınızdaki değişiklikler için çevrimiçiyken yeniden indirin.',
+      'Eşitleme yapılamadığı için dosyada yalnızca bu telefondaki veriler var. Diğer telefonlarınızdaki değişiklikler için internete bağlıyken yeniden indirin.',
   },
   signOut: {
     action: 'Çıkış yap',
@@ -43,6 +42,6 @@ export const settings: typeof english = {
   licences: {
     title: 'Lisanslar',
     fonts: 'Yazı tipleri',
-    libraries: 'Kitaplıklar',
+    libraries: 'Kütüphaneler',
   },
 };

@@ -1,7 +1,7 @@
 import type { signIn as english } from '../en/signIn';
 
 export const signIn: typeof english = {
-  headline: 'Gönül rahatlığıyla\ngönderilecek bir CV.',
+  headline: 'İçinize sinecek\nbir CV hazırlayın.',
   description: 'Bilgilerinizi bir kez girin, tasarımı seçin, A4\u00A0PDF olarak paylaşın.',
   continueWith: { platform: 'Apple ile devam et', google: 'Google ile devam et' },
   offline: 'Giriş yapmak için internete bağlanın',

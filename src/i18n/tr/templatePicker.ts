@@ -15,7 +15,7 @@ export const templatePicker: typeof english = {
     prestige: 'Koyu yeşil yan sütun',
     minimal: 'Sade ve ferah',
     luxe: 'Siyah ve altın',
-    developer: 'Teknik roller için',
+    developer: 'Yazılımcılar için',
     horizon: 'Kariyer çizelgesi',
     editorial: 'Dergi tarzı',
     accent: 'Tek canlı renk',
