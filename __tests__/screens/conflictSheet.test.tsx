@@ -72,7 +72,9 @@ describe('a CV edited on two phones', () => {
 
     await setOnline(services, true);
 
-    expect(await screen.findByText('“Reload” also discards your unsaved edits.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('“Reload” also discards your unsaved changes.'),
+    ).toBeOnTheScreen();
   });
 
   it('changes neither version after "Decide later"', async () => {
@@ -82,6 +84,19 @@ describe('a CV edited on two phones', () => {
 
     expect(server.listCvs()).toMatchObject([{ headline: 'Theirs' }]);
     expect(screen.getByDisplayValue('Mine', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('asks again at the next save, with no "Saved" over the question', async () => {
+    const { services } = await createEditConflict();
+    await relaunchApp(services);
+    await pressButton('Decide later');
+    await openCv('Main');
+    typeHeadline('Mine again');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Keep mine' })).toBeOnTheScreen();
+    expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
   });
 
   it('asks again at the next launch, also offline', async () => {
@@ -124,7 +139,7 @@ describe('a CV deleted on another phone', () => {
   it('closes the editor when it is let go', async () => {
     await createDeletionConflict();
 
-    await pressButton('Let it go');
+    await pressButton('Delete it here too');
 
     expect(screen.getByText('No CVs yet')).toBeOnTheScreen();
   });

@@ -35,6 +35,18 @@ async function submitAndSave(server) {
 }
 
 describe('experience', () => {
+  it('focuses the first field of a blank form', async () => {
+    await openBlankForm('Experience', 'Add experience');
+
+    expect(screen.getByLabelText('Role')).toHaveProp('autoFocus', true);
+  });
+
+  it('opens an existing item without the keyboard', async () => {
+    await openJobForm();
+
+    expect(screen.getByLabelText('Role')).toHaveProp('autoFocus', false);
+  });
+
   it('marks each missing field on Done', async () => {
     await openBlankForm('Experience', 'Add experience');
 

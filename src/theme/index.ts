@@ -3,4 +3,5 @@ export * from './layout';
 export * from './motion';
 export * from './ThemeContext';
 export * from './typography';
+export * from './useIsTextLarge';
 export * from './useThemedStyles';

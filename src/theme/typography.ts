@@ -16,5 +16,8 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** Caps on the system text size: `bar` for headers and toolbars, whose height is fixed. */
-export const MAX_FONT_SCALE = { content: 2, bar: 1.25 };
+/**
+ * Caps on the system text size. `title` keeps a long word of the two title styles on one line, and
+ * `bar` is for headers, footers and toolbars, which do not scroll.
+ */
+export const MAX_FONT_SCALE = { content: 2, title: 1.5, bar: 1.25 };

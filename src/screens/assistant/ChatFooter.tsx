@@ -5,8 +5,9 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { LIMITS } from '../../generated';
 import { useAllowanceResetMessage } from '../../hooks/useAllowanceResetMessage';
-import { useNow } from '../../hooks/useNow';
-import { selectIsPro, selectUsage } from '../../store/accountSelectors';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsPro } from '../../hooks/useIsPro';
+import { useUsage } from '../../hooks/useUsage';
 import {
   composerChanged,
   selectComposerText,
@@ -30,19 +31,23 @@ interface ChatFooterProps {
 export function ChatFooter({ inputRef, onSend, onOfferPro }: ChatFooterProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const nowMs = useNow();
   const getResetMessage = useAllowanceResetMessage();
   const text = useAppSelector(selectComposerText);
   const isOnline = useAppSelector(selectIsOnline);
   const isPending = useAppSelector(selectPendingTurnId) !== null;
   const isAnswering = useAppSelector(state => selectTurns(state).at(-1)?.reply.kind === 'question');
-  const isPro = useAppSelector(state => selectIsPro(state, nowMs));
-  const usage = useAppSelector(state => selectUsage(state, nowMs));
+  const isPro = useIsPro();
+  const usage = useUsage();
 
   const remainingCount = usage && Math.max(0, usage.assistantLimit - usage.assistantUsed);
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
   // A free user can still press Send without an allowance, which opens the Paywall.
   const canSend = isOnline && text.trim() !== '' && !isTooLong && !(isPro && remainingCount === 0);
+  const lengthError = isTooLong
+    ? t('assistant.tooLong', { length: text.length, limit: MAX_MESSAGE_LENGTH })
+    : undefined;
+
+  useAnnouncement(lengthError);
 
   return (
     <>
@@ -52,7 +57,7 @@ export function ChatFooter({ inputRef, onSend, onOfferPro }: ChatFooterProps) {
           icon="hourglass-outline"
           tone="warning"
           message={`${t('assistant.exhausted')} ${getResetMessage(usage.resetsAt)}`}
-          action={isPro ? undefined : { label: t('assistant.getMore'), onPress: onOfferPro }}
+          action={isPro ? undefined : { label: t('common.goPro'), onPress: onOfferPro }}
         />
       )}
       <Composer
@@ -64,16 +69,10 @@ export function ChatFooter({ inputRef, onSend, onOfferPro }: ChatFooterProps) {
         onSend={onSend}
         onStop={isPending ? () => dispatch(turnWithdrawn()) : undefined}
       />
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color={isTooLong ? 'danger' : 'mutedText'}
-        align="center"
-      >
-        {isTooLong
-          ? t('assistant.tooLong', { length: text.length, limit: MAX_MESSAGE_LENGTH })
-          : usage &&
-            t('assistant.remaining', { remaining: remainingCount, count: usage.assistantLimit })}
+      <AppText variant="caption" color={isTooLong ? 'danger' : 'mutedText'} align="center">
+        {lengthError ??
+          (usage &&
+            t('assistant.remaining', { remaining: remainingCount, count: usage.assistantLimit }))}
       </AppText>
     </>
   );

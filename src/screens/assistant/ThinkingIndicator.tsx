@@ -3,16 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme';
 
 export function ThinkingIndicator() {
   const { t } = useTranslation();
+  const label = t('assistant.thinking');
+  useAnnouncement(label);
   return (
-    <View role="status" aria-live="polite" style={styles.indicator}>
+    <View role="status" style={styles.indicator}>
       <View style={styles.label}>
         <Icon name="sparkles" size="small" color="mutedText" />
         <AppText variant="callout" color="mutedText">
-          {t('assistant.thinking')}
+          {label}
         </AppText>
       </View>
       <Skeleton width="72%" />

@@ -39,10 +39,11 @@ export function useAssistantChat() {
         ? t(`assistant.failures.${reply.failure}`)
         : t(reply.kind === 'changes' ? 'assistant.applied' : 'assistant.replied');
     haptics.playEffect(reply.kind === 'failed' ? 'error' : 'selection');
-    if (isPanelOpen()) {
-      AccessibilityInfo.announceForAccessibility(reply.kind === 'question' ? reply.text : summary);
-    } else {
+    if (!isPanelOpen()) {
       showToast({ message: summary, isError: reply.kind === 'failed' });
+    } else if (reply.kind !== 'failed') {
+      // A failure's banner announces itself.
+      AccessibilityInfo.announceForAccessibility(reply.kind === 'question' ? reply.text : summary);
     }
   }
 

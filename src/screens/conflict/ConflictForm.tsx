@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import type { CvConflict } from '../../store/cvSelectors';
 import { resolveConflict, type ConflictChoice } from '../../store/cvThunks';
 import { selectHasUnsavedChanges } from '../../store/draftSelectors';
@@ -32,7 +33,7 @@ export function ConflictForm({ conflict, onPostpone }: ConflictFormProps) {
   // The choice that keeps the CV is the primary button, whichever side it is on.
   const choices: ConflictChoice[] = isDeletedHere ? ['theirs', 'mine'] : ['mine', 'theirs'];
 
-  async function choose(choice: ConflictChoice) {
+  async function submitChoice(choice: ConflictChoice) {
     setStatus('decided');
     if ((await dispatch(resolveConflict(cvId, choice))) === 'storageFailed') {
       setStatus('storageFailed');
@@ -44,7 +45,7 @@ export function ConflictForm({ conflict, onPostpone }: ConflictFormProps) {
       <AppText variant="callout" color="mutedText" style={styles.inset}>
         {t(`conflict.${kind}.message`, { title: mine.cv.title })}
       </AppText>
-      <View style={styles.versions}>
+      <Columns>
         <VersionTile
           label={t('conflict.thisPhone')}
           cv={isDeletedHere ? null : mine.cv}
@@ -55,7 +56,7 @@ export function ConflictForm({ conflict, onPostpone }: ConflictFormProps) {
           cv={theirs?.cv ?? null}
           changedAt={theirs?.editedAt}
         />
-      </View>
+      </Columns>
       {partLabels.length > 0 && (
         <View
           accessible
@@ -88,7 +89,7 @@ export function ConflictForm({ conflict, onPostpone }: ConflictFormProps) {
             variant={index === 0 ? 'primary' : 'secondary'}
             label={t(`conflict.${kind}.${choice}`)}
             isDisabled={status === 'decided'}
-            onPress={() => choose(choice)}
+            onPress={() => submitChoice(choice)}
           />
         ))}
         <Button variant="plain" label={t('conflict.later')} onPress={onPostpone} />
@@ -99,7 +100,6 @@ export function ConflictForm({ conflict, onPostpone }: ConflictFormProps) {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.xs },
-  versions: { flexDirection: 'row', gap: SPACING.sm },
   differences: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -56,7 +56,7 @@ export function VersionTile({ label, cv, changedAt }: VersionTileProps) {
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     tile: {
-      flex: 1,
+      flexGrow: 1,
       alignItems: 'center',
       gap: SPACING.sm,
       padding: SPACING.md,

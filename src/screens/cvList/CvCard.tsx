@@ -17,7 +17,7 @@ import type { CvRecord } from '../../storage/cvRecord';
 import { selectSyncStatus } from '../../store/cvSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsSyncing } from '../../store/syncSlice';
-import { SIZE, SPACING } from '../../theme';
+import { SIZE, SPACING, useIsTextLarge } from '../../theme';
 import { SyncProblemBanner } from './SyncProblemBanner';
 import type { CvActions } from './useCvActions';
 
@@ -40,6 +40,7 @@ export function CvCard({ record, nowMs, actions, onOpenMenu, isSwiped }: CvCardP
   const { t } = useTranslation();
   const language = useLanguage();
   const pageWidth = usePageWidth();
+  const isTextLarge = useIsTextLarge();
   const { id, cv, editedAt } = record;
   const syncStatus = useAppSelector(state => selectSyncStatus(state, id));
   const isSending = useAppSelector(state => syncStatus === 'pending' && selectIsSyncing(state));
@@ -68,7 +69,7 @@ export function CvCard({ record, nowMs, actions, onOpenMenu, isSwiped }: CvCardP
           onLongPress={openMenu}
           style={styles.summary}
         >
-          <CvMiniature cv={cv} width={pageWidth} />
+          {!isTextLarge && <CvMiniature cv={cv} width={pageWidth} />}
           <View style={styles.details}>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {cv.title}

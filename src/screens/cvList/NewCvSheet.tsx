@@ -2,13 +2,12 @@ import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
+import { CvTitleField } from '../../components/CvTitleField';
 import { LanguageControl } from '../../components/LanguageControl';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
 import { normalizeLine } from '../../cv/normalization';
 import { findTitleError } from '../../cv/validation';
-import { LIMITS, type Language } from '../../generated';
-import { useFieldErrorMessage } from '../../hooks/useFieldErrorMessage';
+import { type Language } from '../../generated';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../store/hooks';
@@ -63,7 +62,6 @@ interface NewCvFormProps {
 function NewCvForm({ inputRef, typedTitleRef, onSubmit }: NewCvFormProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const getErrorMessage = useFieldErrorMessage();
   const isOnline = useAppSelector(selectIsOnline);
   const [title, setTitle] = useState(typedTitleRef.current);
   const [language, setLanguage] = useState(useLanguage());
@@ -89,15 +87,10 @@ function NewCvForm({ inputRef, typedTitleRef, onSubmit }: NewCvFormProps) {
 
   return (
     <>
-      <TextField
+      <CvTitleField
         ref={inputRef}
-        variant="box"
-        label={t('common.cvTitle')}
-        placeholder={t('cvList.newCvSheet.titlePlaceholder')}
         value={title}
-        error={hasSubmitted ? getErrorMessage(titleError) : undefined}
-        maxCharacterCount={LIMITS.textLength.title}
-        returnKeyType="done"
+        error={hasSubmitted ? titleError : undefined}
         onChangeText={changeTitle}
       />
       <LanguageControl label={t('common.cvLanguage')} value={language} onChange={setLanguage} />

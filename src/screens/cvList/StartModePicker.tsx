@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Columns } from '../../components/Columns';
 import { Group } from '../../components/Group';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useNow } from '../../hooks/useNow';
-import { selectUsage } from '../../store/accountSelectors';
-import { useAppSelector } from '../../store/hooks';
+import { useUsage } from '../../hooks/useUsage';
 import { RADIUS, SPACING, useThemedStyles, type Colors } from '../../theme';
 
 export type StartMode = 'blank' | 'fromPdf';
@@ -19,9 +18,7 @@ interface StartModePickerProps {
 
 export function StartModePicker({ value, isOnline, onChange }: StartModePickerProps) {
   const { t } = useTranslation();
-  const styles = useThemedStyles(createStyles);
-  const nowMs = useNow();
-  const usage = useAppSelector(state => selectUsage(state, nowMs));
+  const usage = useUsage();
 
   function getImportHint(): string {
     if (!isOnline) {
@@ -38,7 +35,7 @@ export function StartModePicker({ value, isOnline, onChange }: StartModePickerPr
 
   return (
     <Group caption={t('cvList.newCvSheet.startWith')}>
-      <View role="radiogroup" aria-label={t('cvList.newCvSheet.startWith')} style={styles.options}>
+      <Columns role="radiogroup" aria-label={t('cvList.newCvSheet.startWith')}>
         <StartModeOption
           icon="create-outline"
           title={t('cvList.newCvSheet.blank')}
@@ -54,7 +51,7 @@ export function StartModePicker({ value, isOnline, onChange }: StartModePickerPr
           isDisabled={!isOnline}
           onPress={() => onChange('fromPdf')}
         />
-      </View>
+      </Columns>
     </Group>
   );
 }
@@ -108,9 +105,8 @@ function StartModeOption({
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
-    options: { flexDirection: 'row', gap: SPACING.sm },
     option: {
-      flex: 1,
+      flexGrow: 1,
       padding: SPACING.md,
       borderRadius: RADIUS.field,
       borderWidth: 1.5,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/DialogProvider';
 import { useToast } from '../../components/ToastProvider';
 import { LIMITS } from '../../generated';
+import { useAlert } from '../../hooks/useAlert';
 import type { CvRecord } from '../../storage/cvRecord';
 import { conflictReopened } from '../../store/conflictSheetSlice';
 import { selectCvList } from '../../store/cvSelectors';
@@ -26,6 +27,7 @@ export function useCvActions(): CvActions {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const confirm = useConfirm();
+  const showAlert = useAlert();
   const showToast = useToast();
 
   return useMemo(() => {
@@ -43,13 +45,11 @@ export function useCvActions(): CvActions {
       navigation.navigate('Editor');
     }
 
-    async function showLimitDialog() {
-      await confirm({
-        title: t('cvList.limit.title', { limit: LIMITS.cvCount }),
-        message: t('cvList.limit.message'),
-        confirmLabel: t('common.ok'),
-        cancelLabel: null,
-      });
+    function showLimitDialog() {
+      return showAlert(
+        t('cvList.limit.title', { limit: LIMITS.cvCount }),
+        t('cvList.limit.message'),
+      );
     }
 
     async function copyCv({ id, cv }: CvRecord) {
@@ -82,5 +82,5 @@ export function useCvActions(): CvActions {
     }
 
     return { editCv, copyCv, confirmDeletion, reviewConflict, showLimitDialog };
-  }, [t, navigation, dispatch, store, confirm, showToast]);
+  }, [t, navigation, dispatch, store, confirm, showAlert, showToast]);
 }

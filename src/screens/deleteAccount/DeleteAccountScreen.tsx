@@ -10,8 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TextField } from '../../components/TextField';
-import { useNow } from '../../hooks/useNow';
-import { selectIsPro } from '../../store/accountSelectors';
+import { useIsPro } from '../../hooks/useIsPro';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
 import { refreshCvs } from '../../store/syncThunks';
@@ -30,8 +29,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const nowMs = useNow();
-  const isPro = useAppSelector(state => selectIsPro(state, nowMs));
+  const isPro = useIsPro();
   const isOnline = useAppSelector(selectIsOnline);
   const manageSubscription = useManageSubscription();
   const { isDownloading, downloadData } = useDataDownload();
@@ -107,7 +105,7 @@ export function DeleteAccountScreen() {
             autoComplete="off"
             autoCorrect={false}
             spellCheck={false}
-            returnKeyType="done"
+            enterKeyHint="done"
             style={{ backgroundColor: colors.surface }}
           />
           <Button

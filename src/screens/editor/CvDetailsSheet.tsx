@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CvTitleField } from '../../components/CvTitleField';
 import { LanguageControl } from '../../components/LanguageControl';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
 import { normalizeLine } from '../../cv/normalization';
 import { findTitleError } from '../../cv/validation';
-import { LIMITS } from '../../generated';
-import { useFieldErrorMessage } from '../../hooks/useFieldErrorMessage';
+import { useServices } from '../../hooks/useServices';
 import { selectDraftCv } from '../../store/draftSelectors';
 import { draftEdited } from '../../store/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -30,16 +29,18 @@ export function CvDetailsSheet({ isOpen, onClose }: CvDetailsSheetProps) {
 function CvDetailsForm({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const getErrorMessage = useFieldErrorMessage();
+  const { haptics } = useServices();
   const cv = useAppSelector(selectDraftCv);
   const [title, setTitle] = useState(cv.title);
   const [language, setLanguage] = useState(cv.language);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const titleError = findTitleError(title);
 
-  function submit() {
-    setIsSubmitted(true);
-    if (titleError === undefined) {
+  function submitForm() {
+    if (titleError) {
+      haptics.playEffect('error');
+      setHasSubmitted(true);
+    } else {
       dispatch(draftEdited({ cv: { title: normalizeLine(title), language } }));
       onDone();
     }
@@ -47,20 +48,16 @@ function CvDetailsForm({ onDone }: { onDone: () => void }) {
 
   return (
     <>
-      <TextField
-        variant="box"
-        label={t('common.cvTitle')}
+      <CvTitleField
         value={title}
-        error={isSubmitted ? getErrorMessage(titleError) : undefined}
-        maxCharacterCount={LIMITS.textLength.title}
-        enterKeyHint="done"
+        error={hasSubmitted ? titleError : undefined}
         onChangeText={setTitle}
       />
       <LanguageControl label={t('common.cvLanguage')} value={language} onChange={setLanguage} />
       <AppText variant="secondary" color="mutedText">
         {t('editor.languageNote')}
       </AppText>
-      <Button label={t('common.done')} onPress={submit} />
+      <Button label={t('common.done')} onPress={submitForm} />
     </>
   );
 }

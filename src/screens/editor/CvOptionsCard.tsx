@@ -8,6 +8,7 @@ import { Row } from '../../components/Row';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { selectDraftCv } from '../../store/draftSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { useIsTextLarge } from '../../theme';
 import { CvDetailsSheet } from './CvDetailsSheet';
 import { SectionIcon } from './SectionCard';
 
@@ -17,9 +18,10 @@ export function CvOptionsCard() {
   const title = useAppSelector(state => selectDraftCv(state).title);
   const language = useAppSelector(state => selectDraftCv(state).language);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const rowProps = {
     titleVariant: 'bodyStrong',
-    lineCount: 1,
+    lineCount: isTextLarge ? 2 : 1,
     trailing: <Icon name="chevron-forward" size="medium" color="mutedText" />,
   } as const;
   return (
@@ -29,14 +31,14 @@ export function CvOptionsCard() {
           {...rowProps}
           title={t('editor.details')}
           subtitle={`${title} · ${LANGUAGE_NAMES[language]}`}
-          leading={<SectionIcon name="options-outline" />}
+          leading={!isTextLarge && <SectionIcon name="options-outline" />}
           onPress={() => setIsSheetOpen(true)}
         />
         <Row
           {...rowProps}
           title={t('editor.fillFromPdf')}
           subtitle={t('editor.hints.import')}
-          leading={<SectionIcon name="document-attach-outline" />}
+          leading={!isTextLarge && <SectionIcon name="document-attach-outline" />}
           onPress={() => navigation.navigate('Import')}
         />
       </DividedCard>

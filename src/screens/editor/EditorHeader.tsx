@@ -25,7 +25,7 @@ export function EditorHeader() {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
-  const save = useSaveDraft();
+  const saveDraft = useSaveDraft();
   const title = useAppSelector(state => selectDraftCv(state).title);
   const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
   const canUndo = useAppSelector(selectCanUndo);
@@ -58,7 +58,12 @@ export function EditorHeader() {
           isDisabled={!canUndo}
           onPress={() => dispatch(draftUndone())}
         />
-        <Button isCompact label={t('editor.save')} isDisabled={!hasUnsavedChanges} onPress={save} />
+        <Button
+          isCompact
+          label={t('editor.save')}
+          isDisabled={!hasUnsavedChanges}
+          onPress={saveDraft}
+        />
       </View>
       <CvDetailsSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>

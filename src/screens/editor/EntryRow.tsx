@@ -6,6 +6,7 @@ import type { ListSection, SectionItem } from '../../cv/sections';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMoveActions } from '../../hooks/useMoveActions';
 import type { MoveHandler } from '../../hooks/useSortableProps';
+import { useIsTextLarge } from '../../theme';
 
 interface EntryRowProps {
   section: ListSection;
@@ -17,11 +18,12 @@ interface EntryRowProps {
 
 export function EntryRow({ section, item, index, itemCount, onMove }: EntryRowProps) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   return (
     <Row
       {...describeEntry(createEntry(section, item), useLanguage())}
       {...useMoveActions(index, itemCount, onMove)}
-      lineCount={2}
+      lineCount={isTextLarge ? 4 : 2}
       onPress={() => navigation.navigate('EntryForm', { section, itemId: item.id })}
     />
   );

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { Card, Divider } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { RADIUS, SPRING, useColors } from '../../theme';
+import { RADIUS, SPRING, useColors, useIsTextLarge } from '../../theme';
 import { Collapsible } from './Collapsible';
 
 const TILE_SIZE = 40;
@@ -32,6 +32,7 @@ export function SectionCard({
   children,
 }: SectionCardProps) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const isTextLarge = useIsTextLarge();
   const chevronStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: withSpring(isExpanded ? '180deg' : '0deg', SPRING.slide) }],
   }));
@@ -46,10 +47,10 @@ export function SectionCard({
         title={title}
         titleVariant="bodyStrong"
         subtitle={subtitle}
-        lineCount={1}
+        lineCount={isTextLarge ? 2 : 1}
         aria-label={[...new Set([label, title, subtitle])].join(', ')}
         aria-expanded={isExpanded}
-        leading={leading}
+        leading={!isTextLarge && leading}
         trailing={
           <Animated.View style={chevronStyle}>
             <Icon name="chevron-down" size="medium" color="mutedText" />

@@ -73,9 +73,7 @@ function SkillChip({ skill, index, skillCount, onMove }: SkillChipProps) {
         onPress={() => navigation.navigate('EntryForm', { section: 'skills', itemId: skill.id })}
         style={styles.name}
       >
-        <AppText variant="callout" numberOfLines={1}>
-          {skill.name}
-        </AppText>
+        <AppText variant="callout">{skill.name}</AppText>
       </Touchable>
       <Touchable
         {...holdProps}
@@ -92,13 +90,14 @@ function SkillChip({ skill, index, skillCount, onMove }: SkillChipProps) {
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     chips: { gap: SPACING.md, paddingVertical: SPACING.md },
-    chip: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.mutedSurface },
+    chip: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.mutedSurface },
     // With the remove button, the widest chip fits the card of a 320-point screen.
     name: {
       minWidth: SIZE.touchTarget,
       maxWidth: 208,
       minHeight: SIZE.touchTarget,
       justifyContent: 'center',
+      paddingVertical: SPACING.xs,
       paddingLeft: SPACING.md + 2,
     },
     remove: {

@@ -37,7 +37,7 @@ export function AddSkillsForm({ skills, onSubmit, onClose }: AddSkillsFormProps)
     });
   }
 
-  function submit() {
+  function submitForm() {
     if (error !== undefined) {
       haptics.playEffect('error');
     } else if (names.length === 0) {
@@ -51,7 +51,7 @@ export function AddSkillsForm({ skills, onSubmit, onClose }: AddSkillsFormProps)
     <FormScreen
       title={t('editor.add.skills')}
       isDirty={names.length > 0}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <Card>

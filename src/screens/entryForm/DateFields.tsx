@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DividedCard } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { FieldError } from '../../components/FieldError';
 import { Group } from '../../components/Group';
 import { Sheet } from '../../components/Sheet';
@@ -42,10 +43,10 @@ export function DateFields({ section }: { section: 'experience' | 'education' })
     >
       <DividedCard>
         <View>
-          <View style={styles.dates}>
+          <Columns>
             <MonthField side="start" isRequired={isExperience} />
             <MonthField side="end" isCurrent={isCurrent} />
-          </View>
+          </Columns>
           {error !== undefined && (
             <View style={styles.error}>
               <FieldError message={error} />
@@ -107,7 +108,7 @@ function MonthField({ side, isRequired = false, isCurrent = false }: MonthFieldP
       <Sheet title={t(`entry.${side}Date`)} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <MonthPicker
           value={value}
-          nearMonth={getValues(PATHS.start.month) || null}
+          fallbackMonth={getValues(PATHS.start.month) || null}
           onPick={pickMonth}
           onClear={value && !isRequired ? () => pickMonth(null) : undefined}
         />
@@ -117,7 +118,6 @@ function MonthField({ side, isRequired = false, isCurrent = false }: MonthFieldP
 }
 
 const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', gap: SPACING.md },
-  date: { flex: 1, minHeight: SIZE.touchTarget, gap: SPACING.xs, paddingVertical: SPACING.md },
+  date: { minHeight: SIZE.touchTarget, gap: SPACING.xs, paddingVertical: SPACING.md },
   error: { paddingBottom: SPACING.md },
 });

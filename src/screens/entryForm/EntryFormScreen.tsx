@@ -23,7 +23,7 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
   });
 
   /** A second tap while the screen slides away must not edit the draft again. */
-  function finish(editDraft: () => void) {
+  function editAndClose(editDraft: () => void) {
     if (navigation.isFocused()) {
       editDraft();
       navigation.goBack();
@@ -44,7 +44,7 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
     return (
       <AddSkillsForm
         skills={cv.skills}
-        onSubmit={names => finish(() => addSkills(names))}
+        onSubmit={names => editAndClose(() => addSkills(names))}
         onClose={navigation.goBack}
       />
     );
@@ -52,9 +52,9 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
   return (
     <EntryForm
       entry={entry}
-      onSubmit={submitted => finish(() => dispatch(putDraftItem(submitted)))}
+      onSubmit={submitted => editAndClose(() => dispatch(putDraftItem(submitted)))}
       onClose={navigation.goBack}
-      onDelete={itemId === undefined ? undefined : () => finish(deleteItem)}
+      onDelete={itemId === undefined ? undefined : () => editAndClose(deleteItem)}
     />
   );
 }

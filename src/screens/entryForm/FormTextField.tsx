@@ -11,6 +11,8 @@ interface FormTextFieldProps extends Omit<TextFieldProps, 'value'> {
   /** The field that the keyboard's return key moves to. */
   nextName?: TextPath;
   isOptional?: boolean;
+  /** The first field of a form takes the focus when it is empty. */
+  isFirst?: boolean;
 }
 
 export const URL_INPUT_PROPS = {
@@ -24,6 +26,7 @@ export function FormTextField({
   name,
   nextName,
   isOptional,
+  isFirst = false,
   label,
   onChangeText,
   ...props
@@ -38,6 +41,7 @@ export function FormTextField({
       value={field.value ?? ''}
       error={fieldState.error?.message}
       maxCharacterCount={LIMITS.textLength.line}
+      autoFocus={isFirst && !field.value}
       autoCapitalize="words"
       onChangeText={text => {
         field.onChange(text);

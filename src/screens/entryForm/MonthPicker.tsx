@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { createMonth, parseMonth } from '../../cv/dates';
 import { CV_LABELS } from '../../cv/labels';
 import { useLanguage } from '../../hooks/useLanguage';
-import { SIZE, SPACING } from '../../theme';
+import { MAX_FONT_SCALE, SIZE, SPACING, useIsTextLarge } from '../../theme';
 
 /** As many years as months, so that both grids have one height. */
 const CELL_COUNT = 12;
@@ -22,18 +22,19 @@ export interface PickedMonth {
 interface MonthPickerProps {
   value: PickedMonth | null;
   /** Chooses the first page of years when there is no `value`. */
-  nearMonth: string | null;
+  fallbackMonth: string | null;
   onPick: (picked: PickedMonth) => void;
   onClear?: () => void;
 }
 
 /** Asks for the year, then for the month or "Year only". */
-export function MonthPicker({ value, nearMonth, onPick, onClear }: MonthPickerProps) {
+export function MonthPicker({ value, fallbackMonth, onPick, onClear }: MonthPickerProps) {
   const { t } = useTranslation();
   const monthNames = CV_LABELS[useLanguage()].months;
+  const isTextLarge = useIsTextLarge();
   const currentYear = new Date().getFullYear();
   const [year, setYear] = useState(() => {
-    const month = value?.month ?? nearMonth;
+    const month = value?.month ?? fallbackMonth;
     return month === null ? currentYear : parseMonth(month).year;
   });
   const [isPickingYear, setIsPickingYear] = useState(value === null);
@@ -68,7 +69,7 @@ export function MonthPicker({ value, nearMonth, onPick, onClear }: MonthPickerPr
           onPress={() => setYear(year - step)}
         />
         {isPickingYear ? (
-          <AppText variant="bodyStrong">
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
             {firstYear} – {lastYear}
           </AppText>
         ) : (
@@ -88,7 +89,12 @@ export function MonthPicker({ value, nearMonth, onPick, onClear }: MonthPickerPr
       </View>
       <View style={styles.grid}>
         {cells.map(cell => (
-          <Chip key={cell.label} {...cell} style={styles.cell} />
+          <Chip
+            key={cell.label}
+            {...cell}
+            aria-selected={cell.isSelected}
+            style={[styles.cell, isTextLarge && styles.wideCell]}
+          />
         ))}
       </View>
       <View style={styles.actions}>
@@ -127,6 +133,7 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   cell: { flexGrow: 1, flexBasis: '21%', paddingHorizontal: 0 },
+  wideCell: { flexBasis: '30%' },
   actions: {
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',

@@ -19,6 +19,7 @@ function ExperienceFields() {
     <>
       <DividedCard>
         <FormTextField
+          isFirst
           name="item.role"
           nextName="item.organization"
           label={t('entry.role')}
@@ -49,6 +50,7 @@ function EducationFields() {
     <>
       <DividedCard>
         <FormTextField
+          isFirst
           name="item.school"
           nextName="item.degree"
           label={t('entry.school')}
@@ -78,6 +80,7 @@ function SkillFields() {
   return (
     <Card>
       <FormTextField
+        isFirst
         name="item.name"
         label={t('entry.titles.skills')}
         autoCapitalize="sentences"
@@ -92,6 +95,7 @@ function ProjectFields() {
   return (
     <DividedCard>
       <FormTextField
+        isFirst
         name="item.name"
         nextName="item.description"
         label={t('entry.projectName')}
@@ -124,6 +128,7 @@ function LanguageFields() {
     <>
       <Card>
         <FormTextField
+          isFirst
           name="item.language"
           label={t('entry.titles.languages')}
           placeholder={t('entry.placeholders.language')}
@@ -139,6 +144,7 @@ function ReferenceFields() {
   return (
     <DividedCard>
       <FormTextField
+        isFirst
         name="item.name"
         nextName="item.position"
         label={t('common.fields.fullName')}
@@ -180,6 +186,7 @@ function LinkFields() {
     <>
       <Card>
         <FormTextField
+          isFirst
           name="item.url"
           label={t('entry.url')}
           placeholder={t('entry.placeholders.linkUrl')}

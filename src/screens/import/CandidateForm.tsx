@@ -61,7 +61,7 @@ function FieldForm({ candidate, onSubmit, onClose }: FormProps<FieldCandidate>) 
         <Banner
           tone={error ? 'warning' : 'success'}
           icon={error ? 'create-outline' : 'checkmark-circle-outline'}
-          message={`${getErrorMessage(initialError)} (${text.length} / ${initialError.limit})`}
+          message={`${getErrorMessage(initialError)} (${text.length}/${initialError.limit})`}
         />
       )}
       <Card>

@@ -27,14 +27,14 @@ export function CandidateRow({ candidate, review, onPress }: CandidateRowProps) 
     useLanguage(),
   );
   const isChecked = review.checkedIds.has(candidate.id);
-  const isMarked = candidate.errors.length > 0;
+  const hasErrors = candidate.errors.length > 0;
   const isSummary = candidate.section === 'summary';
   return (
     <Touchable
-      role={isMarked ? 'button' : 'checkbox'}
-      aria-checked={isMarked ? undefined : isChecked}
+      role={hasErrors ? 'button' : 'checkbox'}
+      aria-checked={hasErrors ? undefined : isChecked}
       aria-label={[title, subtitle, note].filter(Boolean).join(', ')}
-      accessibilityHint={isMarked ? t('pdfImport.review.fixHint') : undefined}
+      accessibilityHint={hasErrors ? t('pdfImport.review.fixHint') : undefined}
       onPress={onPress}
       style={styles.row}
     >
@@ -61,7 +61,7 @@ export function CandidateRow({ candidate, review, onPress }: CandidateRowProps) 
           </AppText>
         )}
       </View>
-      {isMarked && <Icon name="chevron-forward" size="medium" color="mutedText" />}
+      {hasErrors && <Icon name="chevron-forward" size="medium" color="mutedText" />}
     </Touchable>
   );
 }

@@ -4,8 +4,8 @@ import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { LIMITS } from '../../generated';
 import { useAllowanceResetMessage } from '../../hooks/useAllowanceResetMessage';
-import { useNow } from '../../hooks/useNow';
-import { selectAccount, selectIsPro } from '../../store/accountSelectors';
+import { useIsPro } from '../../hooks/useIsPro';
+import { selectAccount } from '../../store/accountSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
 import type { Tone } from '../../theme';
@@ -42,9 +42,8 @@ export function ImportFailureState({
 }: ImportFailureStateProps) {
   const { t } = useTranslation();
   const getResetMessage = useAllowanceResetMessage();
-  const nowMs = useNow();
   const isOnline = useAppSelector(selectIsOnline);
-  const isPro = useAppSelector(state => selectIsPro(state, nowMs));
+  const isPro = useIsPro();
   const proLimit = useAppSelector(selectAccount)?.allowances.pro.import;
 
   function getSentences(): string[] {
@@ -72,9 +71,7 @@ export function ImportFailureState({
       case 'nothingFound':
         return <Button label={t('pdfImport.chooseAnother')} onPress={onChoose} />;
       case 'allowanceReached':
-        return (
-          !isPro && <Button label={t('pdfImport.allowanceReached.goPro')} onPress={onUpgrade} />
-        );
+        return !isPro && <Button label={t('common.goPro')} onPress={onUpgrade} />;
       default:
         return <Button label={t('common.retry')} isDisabled={!isOnline} onPress={onRetry} />;
     }

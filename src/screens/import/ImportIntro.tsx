@@ -3,15 +3,12 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LIMITS } from '../../generated';
-import { useNow } from '../../hooks/useNow';
-import { selectUsage } from '../../store/accountSelectors';
-import { useAppSelector } from '../../store/hooks';
+import { useUsage } from '../../hooks/useUsage';
 import { PageIllustration } from './PageIllustration';
 
 export function ImportIntro({ onChoose }: { onChoose: () => void }) {
   const { t } = useTranslation();
-  const nowMs = useNow();
-  const usage = useAppSelector(state => selectUsage(state, nowMs));
+  const usage = useUsage();
   return (
     <EmptyState
       illustration={<PageIllustration />}

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Underlay } from '../../components/Underlay';
 import { createCandidates, type Candidate } from '../../cv/importCandidates';
 import { createReview, createReviewOperations, fixCandidate } from '../../cv/importReview';
 import { applyOperations } from '../../cv/operations';
@@ -41,12 +42,12 @@ export function ImportReview({ fileName, result, onApply, onClose }: ImportRevie
   const [openCandidate, setOpenCandidate] = useState<Candidate | null>(null);
 
   const checkedCount = review.checkedIds.size;
-  const absentCandidates = review.candidates.filter(({ id }) => !review.duplicates.has(id));
-  const markedCount = absentCandidates.filter(({ errors }) => errors.length > 0).length;
+  const newCandidates = review.candidates.filter(({ id }) => !review.duplicates.has(id));
+  const invalidCount = newCandidates.filter(({ errors }) => errors.length > 0).length;
 
   async function requestClose() {
     if (
-      absentCandidates.length === 0 ||
+      newCandidates.length === 0 ||
       (await confirmDiscard(t('pdfImport.review.discardMessage')))
     ) {
       onClose();
@@ -57,7 +58,7 @@ export function ImportReview({ fileName, result, onApply, onClose }: ImportRevie
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={openCandidate !== null} style={styles.fill}>
+      <Underlay isCovered={openCandidate !== null}>
         <Screen
           header={
             <ScreenHeader
@@ -89,18 +90,18 @@ export function ImportReview({ fileName, result, onApply, onClose }: ImportRevie
                 components={{ file: <FileName name={fileName} /> }}
               />
             </AppText>
-            {absentCandidates.length === 0 && (
+            {newCandidates.length === 0 && (
               <Banner
                 tone="success"
                 icon="checkmark-circle-outline"
                 message={t('pdfImport.review.allPresent')}
               />
             )}
-            {markedCount > 0 && (
+            {invalidCount > 0 && (
               <Banner
                 tone="warning"
                 icon="create-outline"
-                message={t('pdfImport.review.marked', { count: markedCount })}
+                message={t('pdfImport.review.marked', { count: invalidCount })}
               />
             )}
             {result.droppedValueCount > 0 && (
@@ -120,7 +121,7 @@ export function ImportReview({ fileName, result, onApply, onClose }: ImportRevie
             ))}
           </ScreenScrollView>
         </Screen>
-      </View>
+      </Underlay>
       {openCandidate && (
         <CandidateForm
           candidate={openCandidate}

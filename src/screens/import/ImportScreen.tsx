@@ -24,9 +24,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { haptics } = useServices();
-  const { state, choosePdf, retry, offerPro, cancelUpload } = usePdfImport(close);
+  const { state, choosePdf, retryImport, offerPro, cancelUpload } = usePdfImport(closeScreen);
 
-  function close() {
+  function closeScreen() {
     cancelUpload();
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -70,7 +70,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         fileName={state.fileName}
         result={state.result}
         onApply={applyCv}
-        onClose={close}
+        onClose={closeScreen}
       />
     );
   }
@@ -79,7 +79,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
       header={
         <ScreenHeader
           title={t('pdfImport.title')}
-          leading={<BackButton kind="close" onPress={close} />}
+          leading={<BackButton kind="close" onPress={closeScreen} />}
         />
       }
     >
@@ -89,16 +89,16 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
           <ImportProgress
             fileName={state.fileName}
             uploadedRatio={state.uploadedRatio}
-            onCancel={close}
+            onCancel={closeScreen}
           />
         )}
         {state.status === 'failed' && (
           <ImportFailureState
             failure={state.failure}
             onChoose={choosePdf}
-            onRetry={retry}
+            onRetry={retryImport}
             onUpgrade={offerPro}
-            onClose={close}
+            onClose={closeScreen}
           />
         )}
       </ScreenScrollView>

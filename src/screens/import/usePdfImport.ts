@@ -29,7 +29,7 @@ function importPdf(request: ImportRequest): AppThunk<Promise<ImportResult>> {
 }
 
 /** What is known to fail before the user looks for a file. */
-function findObstacle(state: RootState): ImportFailure | null {
+function findPreconditionFailure(state: RootState): ImportFailure | null {
   const usage = selectUsage(state, Date.now());
   if (!selectIsOnline(state)) {
     return { kind: 'offline' };
@@ -45,7 +45,7 @@ export function usePdfImport(onCancel: () => void) {
   const store = useAppStore();
   const openPaywall = usePaywall();
   const [state, setState] = useState<ImportState>(() => {
-    const failure = findObstacle(store.getState());
+    const failure = findPreconditionFailure(store.getState());
     return failure ? { status: 'failed', failure } : { status: 'idle' };
   });
   const pdfRef = useRef<PickedPdf | null>(null);
@@ -112,10 +112,10 @@ export function usePdfImport(onCancel: () => void) {
   }
 
   async function choosePdf() {
-    const obstacle = findObstacle(store.getState());
-    if (obstacle) {
+    const failure = findPreconditionFailure(store.getState());
+    if (failure) {
       releasePdf();
-      showFailure(obstacle);
+      showFailure(failure);
       return;
     }
     if (isPickingRef.current) {
@@ -148,7 +148,7 @@ export function usePdfImport(onCancel: () => void) {
   }
 
   /** Sends the chosen file again, or opens the picker when there is none. */
-  function retry() {
+  function retryImport() {
     return pdfRef.current ? sendPdf(pdfRef.current) : choosePdf();
   }
 
@@ -168,5 +168,5 @@ export function usePdfImport(onCancel: () => void) {
     uploadRef.current?.abort();
   }
 
-  return { state, choosePdf, retry, offerPro, cancelUpload };
+  return { state, choosePdf, retryImport, offerPro, cancelUpload };
 }

@@ -71,7 +71,7 @@ export function CheckoutBar({ plan, checkout, onChooseFreeTemplate }: CheckoutBa
           label={t(pendingAction === 'confirm' ? 'paywall.activating' : 'paywall.activate')}
           isLoading={pendingAction === 'confirm'}
           isDisabled={isActionDisabled('confirm')}
-          onPress={checkout.confirm}
+          onPress={checkout.startConfirmation}
         />
       ) : (
         <>
@@ -79,7 +79,7 @@ export function CheckoutBar({ plan, checkout, onChooseFreeTemplate }: CheckoutBa
             label={pendingAction === 'purchase' ? t('paywall.purchasing') : buyLabel}
             isLoading={pendingAction === 'purchase'}
             isDisabled={plan === undefined || isActionDisabled('purchase')}
-            onPress={() => plan && checkout.purchase(plan)}
+            onPress={() => plan && checkout.startPurchase(plan)}
           />
           <View style={styles.links}>
             <Button
@@ -88,7 +88,7 @@ export function CheckoutBar({ plan, checkout, onChooseFreeTemplate }: CheckoutBa
               isCompact
               isLoading={pendingAction === 'restore'}
               isDisabled={isActionDisabled('restore')}
-              onPress={checkout.restore}
+              onPress={checkout.startRestore}
               style={styles.link}
             />
             {onChooseFreeTemplate && (

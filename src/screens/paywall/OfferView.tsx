@@ -10,7 +10,7 @@ import type { PaywallReason } from '../../navigation/types';
 import { selectAccount } from '../../store/accountSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
-import { SPACING } from '../../theme';
+import { SPACING, useIsTextLarge } from '../../theme';
 import { CheckoutBar } from './CheckoutBar';
 import { PaywallFan } from './PaywallFan';
 import { PaywallLayout } from './PaywallLayout';
@@ -44,8 +44,11 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
   const plan = chosenPlan ?? offer.plans.at(0);
 
   const usableHeight = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
-  const isCompact = usableHeight < COMPACT_HEIGHT;
-  const spareHeight = usableHeight - RESERVED_HEIGHT[isCompact ? 'compact' : 'regular'];
+  const isTextLarge = useIsTextLarge();
+  const isCompact = usableHeight < COMPACT_HEIGHT || isTextLarge;
+  const remainingHeight = isTextLarge
+    ? 0
+    : usableHeight - RESERVED_HEIGHT[isCompact ? 'compact' : 'regular'];
   const comparison = allowances && <PlanComparison allowances={allowances} isCompact={isCompact} />;
 
   return (
@@ -60,7 +63,7 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
     >
       <PaywallFan
         tier="pro"
-        height={Math.min(Math.max(spareHeight, FAN_HEIGHT.min), FAN_HEIGHT.max)}
+        height={Math.min(Math.max(remainingHeight, FAN_HEIGHT.min), FAN_HEIGHT.max)}
       />
       <View style={styles.heading}>
         <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} align="center">
@@ -78,7 +81,7 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
             tone="danger"
             icon="alert-circle-outline"
             message={t('paywall.plansFailed')}
-            action={{ label: t('common.retry'), onPress: offer.retry }}
+            action={{ label: t('common.retry'), onPress: offer.reloadPlans }}
           />
         )}
         {plan && (

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useNow } from '../../hooks/useNow';
+import { useIsPro } from '../../hooks/useIsPro';
 import type { ScreenProps } from '../../navigation/types';
-import { selectAccount, selectIsPro } from '../../store/accountSelectors';
+import { selectAccount } from '../../store/accountSelectors';
 import { refreshAccount } from '../../store/accountThunks';
 import { syncStorePurchase } from '../../store/billingThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -13,8 +13,7 @@ import { usePlans } from './usePlans';
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { reason } = route.params;
   const dispatch = useAppDispatch();
-  const nowMs = useNow();
-  const isPro = useAppSelector(state => selectIsPro(state, nowMs));
+  const isPro = useIsPro();
   const isBillingAvailable = useAppSelector(state => selectAccount(state)?.isBillingAvailable);
   const offer = usePlans();
 

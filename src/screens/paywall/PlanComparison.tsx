@@ -5,7 +5,7 @@ import { DividedCard } from '../../components/Card';
 import { TEMPLATE_IDS } from '../../cv/templates';
 import { FREE_TEMPLATE_IDS } from '../../cv/templateTiers';
 import type { Account } from '../../generated';
-import { MAX_FONT_SCALE, SPACING } from '../../theme';
+import { MAX_FONT_SCALE, SPACING, useIsTextLarge } from '../../theme';
 
 const VALUE_COLUMN_WIDTH = { free: 64, pro: 44 };
 
@@ -16,7 +16,8 @@ interface PlanComparisonProps {
 
 export function PlanComparison({ allowances: { free, pro }, isCompact }: PlanComparisonProps) {
   const { t } = useTranslation();
-  const rowStyle = [styles.row, isCompact && styles.compactRow];
+  const isTextLarge = useIsTextLarge();
+  const rowStyle = [styles.row, isCompact && styles.compactRow, isTextLarge && styles.wrappedRow];
   const rows = [
     {
       feature: t('paywall.comparison.templates'),
@@ -39,7 +40,10 @@ export function PlanComparison({ allowances: { free, pro }, isCompact }: PlanCom
           aria-label={t('paywall.comparison.rowLabel', row)}
           style={rowStyle}
         >
-          <AppText variant={isCompact ? 'secondary' : 'callout'} style={styles.feature}>
+          <AppText
+            variant={isCompact ? 'secondary' : 'callout'}
+            style={isTextLarge ? styles.fullWidthFeature : styles.feature}
+          >
             {row.feature}
           </AppText>
           <Values free={row.free} pro={row.pro} variant={isCompact ? 'callout' : 'body'} />
@@ -77,7 +81,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
   compactRow: { paddingVertical: SPACING.xs + SPACING.xxs },
+  wrappedRow: { flexWrap: 'wrap' },
   feature: { flex: 1 },
+  fullWidthFeature: { width: '100%' },
   freeValue: { width: VALUE_COLUMN_WIDTH.free },
   proValue: { width: VALUE_COLUMN_WIDTH.pro },
 });

@@ -4,6 +4,7 @@ import type { Plan } from '../../adapters/billing/types';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { createCardStyle } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { SpringTouchable } from '../../components/SpringTouchable';
@@ -70,9 +71,9 @@ export function PlanPicker({ plans, selectedPlan, isDisabled, onSelect }: PlanPi
   }
 
   return (
-    <View role="radiogroup" aria-label={t('paywall.plans.label')} style={styles.row}>
+    <Columns role="radiogroup" aria-label={t('paywall.plans.label')} style={styles.plans}>
       {plans.map(renderPlan)}
-    </View>
+    </Columns>
   );
 }
 
@@ -80,7 +81,12 @@ export function PlanPickerSkeleton() {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   return (
-    <View accessible role="progressbar" aria-label={t('paywall.plans.loading')} style={styles.row}>
+    <Columns
+      accessible
+      role="progressbar"
+      aria-label={t('paywall.plans.loading')}
+      style={styles.plans}
+    >
       {['yearly', 'monthly'].map(period => (
         <View key={period} style={[styles.card, styles.skeletonCard]}>
           <Skeleton width="45%" />
@@ -88,16 +94,16 @@ export function PlanPickerSkeleton() {
           <Skeleton width="80%" />
         </View>
       ))}
-    </View>
+    </Columns>
   );
 }
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
-    row: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.sm },
+    plans: { paddingTop: SPACING.sm },
     card: {
       ...createCardStyle(colors),
-      flex: 1,
+      flexGrow: 1,
       minHeight: CARD_MIN_HEIGHT,
       paddingHorizontal: SPACING.lg - CARD_BORDER_WIDTH,
       paddingVertical: SPACING.md,

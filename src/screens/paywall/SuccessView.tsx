@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,16 +22,13 @@ interface SuccessViewProps {
 export function SuccessView({ isActionPending, onClose }: SuccessViewProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const title = t('paywall.success.title');
-  const close = useEffectEvent(onClose);
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  const closeView = useEffectEvent(onClose);
 
   useEffect(() => {
     if (!isActionPending) {
       return undefined;
     }
-    const timer = setTimeout(() => close(), CONTINUE_DELAY_MS);
+    const timer = setTimeout(() => closeView(), CONTINUE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isActionPending]);
 
@@ -46,7 +43,7 @@ export function SuccessView({ isActionPending, onClose }: SuccessViewProps) {
             </Animated.View>
           </View>
         }
-        title={title}
+        title={t('paywall.success.title')}
         message={t('paywall.success.message', { templateCount: TEMPLATE_IDS.length })}
       />
     </PaywallLayout>

@@ -16,9 +16,9 @@ export interface Checkout {
   pendingAction: CheckoutAction | null;
   /** Of the last action; `null` while one is pending. */
   outcome: BillingOutcome | null;
-  purchase: (plan: Plan) => void;
-  confirm: () => void;
-  restore: () => void;
+  startPurchase: (plan: Plan) => void;
+  startConfirmation: () => void;
+  startRestore: () => void;
 }
 
 export function useCheckout(): Checkout {
@@ -41,8 +41,8 @@ export function useCheckout(): Checkout {
   return {
     pendingAction,
     outcome,
-    purchase: plan => runAction('purchase', purchasePlan(plan)),
-    confirm: () => runAction('confirm', confirmPurchase()),
-    restore: () => runAction('restore', restorePurchase()),
+    startPurchase: plan => runAction('purchase', purchasePlan(plan)),
+    startConfirmation: () => runAction('confirm', confirmPurchase()),
+    startRestore: () => runAction('restore', restorePurchase()),
   };
 }

@@ -8,7 +8,7 @@ export interface PlanOffer {
   status: 'loading' | 'failed' | 'loaded';
   /** Yearly first. Empty unless `status` is `loaded`. */
   plans: Plan[];
-  retry: () => void;
+  reloadPlans: () => void;
 }
 
 /** Loads the store's plans, and loads them again when the connection returns after a failure. */
@@ -43,6 +43,6 @@ export function usePlans(): PlanOffer {
     plans: ['yearly', 'monthly'].flatMap(
       period => plans?.find(plan => plan.period === period) ?? [],
     ),
-    retry: () => setRetryCount(count => count + 1),
+    reloadPlans: () => setRetryCount(count => count + 1),
   };
 }

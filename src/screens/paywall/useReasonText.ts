@@ -4,9 +4,9 @@ import { FREE_TEMPLATE_IDS, PREMIUM_TEMPLATE_IDS } from '../../cv/templateTiers'
 import { useAllowanceResetMessage } from '../../hooks/useAllowanceResetMessage';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useNow } from '../../hooks/useNow';
+import { useUsage } from '../../hooks/useUsage';
 import { formatDate } from '../../i18n/dateFormat';
 import type { PaywallReason } from '../../navigation/types';
-import { selectUsage } from '../../store/accountSelectors';
 import { selectExpiredAt } from '../../store/billingSelectors';
 import { selectDraftCv } from '../../store/draftSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -28,7 +28,7 @@ export function useReasonText(reason: PaywallReason): ReasonText {
   const language = useLanguage();
   const nowMs = useNow();
   const getResetMessage = useAllowanceResetMessage();
-  const usage = useAppSelector(state => selectUsage(state, nowMs));
+  const usage = useUsage();
   const expiredAt = useAppSelector(state => selectExpiredAt(state, nowMs));
   const values = {
     template: useAppSelector(state => TEMPLATE_CATALOG[selectDraftCv(state).templateId].name),

@@ -24,7 +24,7 @@ export function PreviewScreen({ navigation }: ScreenProps<'Preview'>) {
   const { t } = useTranslation();
   const cv = useAppSelector(selectDraftCv);
   const photoUri = usePhotoUri(cv.photoKey);
-  const { file, hasFailed, reportFailure, retry } = usePreviewPdf(cv, photoUri);
+  const { file, hasFailed, reportFailure, retryRender } = usePreviewPdf(cv, photoUri);
   const pdfExport = usePdfExport(file?.pdf);
   const { findFieldIssue, findOmissions } = useExportIssues();
   // One banner leaves room for the page on a small phone. Export asks about every issue.
@@ -35,22 +35,25 @@ export function PreviewScreen({ navigation }: ScreenProps<'Preview'>) {
     <Screen
       background="recessedCanvas"
       header={
-        <ScreenHeader
-          title={t('preview.title')}
-          subtitle={
-            file ? t('preview.subtitle', { template, count: file.pdf.pageCount }) : template
-          }
-          leading={<BackButton />}
-          trailing={
-            <CircleButton
-              icon="grid-outline"
-              label={t('preview.changeTemplate')}
-              onPress={() =>
-                navigation.navigate('TemplatePicker', undefined, { pop: true, merge: true })
-              }
-            />
-          }
-        />
+        <>
+          <ScreenHeader
+            title={t('preview.title')}
+            subtitle={
+              file ? t('preview.subtitle', { template, count: file.pdf.pageCount }) : template
+            }
+            leading={<BackButton />}
+            trailing={
+              <CircleButton
+                icon="grid-outline"
+                label={t('preview.changeTemplate')}
+                onPress={() =>
+                  navigation.navigate('TemplatePicker', undefined, { pop: true, merge: true })
+                }
+              />
+            }
+          />
+          {issue && <Banner tone="warning" {...issue.notice} />}
+        </>
       }
       footer={<ExportBar {...pdfExport} />}
     >
@@ -62,12 +65,11 @@ export function PreviewScreen({ navigation }: ScreenProps<'Preview'>) {
             title={t('preview.renderFailed.title')}
             message={t('preview.renderFailed.message')}
           >
-            <Button label={t('common.retry')} variant="secondary" onPress={retry} />
+            <Button label={t('common.retry')} variant="secondary" onPress={retryRender} />
           </EmptyState>
         </ScreenScrollView>
       ) : (
         <View style={[COLUMN_STYLE, styles.content]}>
-          {issue && <Banner tone="warning" {...issue.notice} />}
           <PdfPages uri={file?.uri ?? null} cv={cv} photoUri={photoUri} onError={reportFailure} />
         </View>
       )}
@@ -76,5 +78,5 @@ export function PreviewScreen({ navigation }: ScreenProps<'Preview'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: SPACING.md, paddingTop: SPACING.md },
+  content: { flex: 1, paddingTop: SPACING.md },
 });

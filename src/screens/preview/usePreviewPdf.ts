@@ -16,7 +16,7 @@ interface PreviewPdf {
   hasFailed: boolean;
   /** For a file that was written but that the viewer could not open. */
   reportFailure: () => void;
-  retry: () => void;
+  retryRender: () => void;
 }
 
 /** Renders `cv` to a file. Changes made while another screen is on top wait for the return. */
@@ -56,6 +56,6 @@ export function usePreviewPdf(cv: CvContent, photoUri: string | null): PreviewPd
     file: isUpToDate ? result.file : null,
     hasFailed: isUpToDate && result.file === null,
     reportFailure: () => setResult({ request, file: null }),
-    retry: () => setRetryCount(count => count + 1),
+    retryRender: () => setRetryCount(count => count + 1),
   };
 }

@@ -6,29 +6,28 @@ import { Card } from '../../components/Card';
 import { Skeleton } from '../../components/Skeleton';
 import type { Account } from '../../generated';
 import { useAllowanceResetMessage } from '../../hooks/useAllowanceResetMessage';
+import { useIsPro } from '../../hooks/useIsPro';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useNow } from '../../hooks/useNow';
 import { usePaywall } from '../../hooks/usePaywall';
+import { useUsage } from '../../hooks/useUsage';
 import { formatDate } from '../../i18n/dateFormat';
-import { selectIsPro, selectUsage } from '../../store/accountSelectors';
-import { useAppSelector } from '../../store/hooks';
-import { SIZE, SPACING } from '../../theme';
+import { SIZE, SPACING, useIsTextLarge } from '../../theme';
 import { AllowanceMeter } from './AllowanceMeter';
 import { useManageSubscription } from './useManageSubscription';
 
 export function PlanCard({ account }: { account: Account }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const nowMs = useNow();
-  const isPro = useAppSelector(state => selectIsPro(state, nowMs));
-  const usage = useAppSelector(state => selectUsage(state, nowMs)) ?? account.usage;
+  const isPro = useIsPro();
+  const usage = useUsage() ?? account.usage;
   const getResetMessage = useAllowanceResetMessage();
+  const isTextLarge = useIsTextLarge();
   const openPaywall = usePaywall();
   const manageSubscription = useManageSubscription();
   const { period, expiresAt } = account.entitlement;
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, !isTextLarge && styles.headingRow]}>
         <View style={styles.planName}>
           <AppText role="heading" variant="header">
             {isPro ? t(`settings.plan.pro.${period}`) : t('settings.plan.free')}
@@ -46,11 +45,7 @@ export function PlanCard({ account }: { account: Account }) {
           />
         )}
         {!isPro && account.isBillingAvailable && (
-          <Button
-            isCompact
-            label={t('settings.plan.goPro')}
-            onPress={() => openPaywall('upgrade')}
-          />
+          <Button isCompact label={t('common.goPro')} onPress={() => openPaywall('upgrade')} />
         )}
       </View>
       {expiresAt !== null && (
@@ -91,6 +86,7 @@ export function PlanCardSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingVertical: SPACING.lg },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  planName: { flex: 1 },
+  heading: { gap: SPACING.sm },
+  headingRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  planName: { flexShrink: 1 },
 });

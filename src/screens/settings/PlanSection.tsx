@@ -31,7 +31,7 @@ export function PlanSection() {
   return (
     <Banner
       icon="alert-circle-outline"
-      tone="warning"
+      tone="danger"
       message={t('settings.plan.loadFailed')}
       action={{ label: t('common.retry'), onPress: loadAccount }}
     />

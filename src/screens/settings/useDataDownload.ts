@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/DialogProvider';
 import { useToast } from '../../components/ToastProvider';
+import { useAlert } from '../../hooks/useAlert';
 import { exportAccountData } from '../../store/exportAccountData';
 import { useAppDispatch } from '../../store/hooks';
 
 export function useDataDownload() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const showAlert = useAlert();
   const showToast = useToast();
   const [isDownloading, setIsDownloading] = useState(false);
 
@@ -20,12 +20,10 @@ export function useDataDownload() {
       showToast({ message: t('settings.download.failed'), isError: true });
     } else if (result === 'sharedFromCache') {
       // A dialog, not a toast: the user may be about to delete everything that the file lacks.
-      await confirm({
-        title: t('settings.download.fromCacheTitle'),
-        message: t('settings.download.fromCacheMessage'),
-        confirmLabel: t('common.ok'),
-        cancelLabel: null,
-      });
+      await showAlert(
+        t('settings.download.fromCacheTitle'),
+        t('settings.download.fromCacheMessage'),
+      );
     }
   }
 

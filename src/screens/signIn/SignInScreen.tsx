@@ -9,7 +9,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
 import { signIn } from '../../store/sessionThunks';
-import { SPACING } from '../../theme';
+import { SPACING, useIsTextLarge } from '../../theme';
 import { Brand } from './Brand';
 import { SignInBanner } from './SignInBanner';
 import { SignInIllustration } from './SignInIllustration';
@@ -27,7 +27,8 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isTextLarge = useIsTextLarge();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || isTextLarge;
   const bottomInset = useBottomInset();
   const [pendingProvider, setPendingProvider] = useState<Provider | null>(null);
   const [failedProvider, setFailedProvider] = useState<Provider | null>(null);

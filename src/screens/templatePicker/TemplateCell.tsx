@@ -93,7 +93,7 @@ function createStyles(colors: Colors) {
     cell: { gap: SPACING.md },
     hidden: { display: 'none' },
     paper: { borderRadius: RADIUS.page, backgroundColor: colors.paper, boxShadow: SHADOW.page },
-    // Clipping is on a view of its own, because iOS also clips that view's shadow.
+    // Clipping is on a view of its own, because the ring extends beyond the page.
     thumbnail: { overflow: 'hidden', borderRadius: RADIUS.page },
     ring: {
       position: 'absolute',
