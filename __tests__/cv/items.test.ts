@@ -7,8 +7,15 @@ it('replaces an item in its position', () => {
   ]);
 });
 
-it('appends an item with a new id', () => {
+it('appends a new item that has no date', () => {
   expect(upsertItem([{ id: 'a' }], { id: 'b' })).toEqual([{ id: 'a' }, { id: 'b' }]);
+});
+
+it('inserts a new job before an older one', () => {
+  const olderJob = { id: 'a', startMonth: '2019-01' };
+  const newerJob = { id: 'b', startMonth: '2024-01' };
+
+  expect(upsertItem([olderJob], newerJob)).toEqual([newerJob, olderJob]);
 });
 
 it.each([

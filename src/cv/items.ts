@@ -40,11 +40,22 @@ export function getItems(cv: CvContent, section: ListSection): SectionItem[] {
   return cv[section];
 }
 
-/** Replaces the item that has the same id, or appends `item`. */
-export function upsertItem<Item extends { id: string }>(items: Item[], item: Item): Item[] {
+function getSortMonth(item: SectionItem): string | null {
+  return 'startMonth' in item ? (item.startMonth ?? item.endMonth) : null;
+}
+
+/** A dated item goes before the first older one, as CVs list them. Any other item goes last. */
+function insertItem(items: SectionItem[], item: SectionItem): SectionItem[] {
+  const month = getSortMonth(item);
+  const index = items.findIndex(other => month !== null && (getSortMonth(other) ?? month) < month);
+  return index === -1 ? [...items, item] : [...items.slice(0, index), item, ...items.slice(index)];
+}
+
+/** Replaces the item that has the same id, or inserts `item`. */
+export function upsertItem(items: SectionItem[], item: SectionItem): SectionItem[] {
   return items.some(({ id }) => id === item.id)
     ? items.map(current => (current.id === item.id ? item : current))
-    : [...items, item];
+    : insertItem(items, item);
 }
 
 export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {

@@ -1,20 +1,9 @@
 import type { CvContent, Operation } from '../generated';
-import { createEntry, getItems } from './items';
+import { createEntry, getItems, upsertItem } from './items';
 import { normalizeEntry, normalizeTextField } from './normalization';
 import { PERSONAL_FIELDS, type ListSection, type SectionItem, type TextField } from './sections';
 
 const TEXT_FIELDS: TextField[] = [...PERSONAL_FIELDS, 'summary'];
-
-function getSortMonth(item: SectionItem): string | null {
-  return 'startMonth' in item ? (item.startMonth ?? item.endMonth) : null;
-}
-
-/** A dated item goes before the first older one, as CVs list them. Any other item goes last. */
-function insertItem(items: SectionItem[], item: SectionItem): SectionItem[] {
-  const month = getSortMonth(item);
-  const index = items.findIndex(other => month !== null && (getSortMonth(other) ?? month) < month);
-  return index === -1 ? [...items, item] : [...items.slice(0, index), item, ...items.slice(index)];
-}
 
 function normalizeItem(section: ListSection, item: SectionItem): SectionItem {
   return normalizeEntry(createEntry(section, item)).item;
@@ -31,7 +20,7 @@ function applyOperation(cv: CvContent, operation: Operation, createId: () => str
     case 'add':
       return {
         ...cv,
-        [section]: insertItem(
+        [section]: upsertItem(
           items,
           normalizeItem(section, { id: createId(), ...operation.values }),
         ),
