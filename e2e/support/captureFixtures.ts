@@ -22,7 +22,7 @@ function getSystemBarStyle({ top, bottom }: PhoneOptions['safeAreaInsets']): str
   return `
     body::before, body::after { position: fixed; z-index: 9999; mix-blend-mode: difference; }
     body::before {
-      content: '9:41'; top: 0; left: ${Math.round(top * 0.85)}px; color: #fff;
+      content: '${top > 0 ? '9:41' : ''}'; top: 0; left: ${Math.round(top * 0.85)}px; color: #fff;
       font: 600 ${top > 30 ? 16 : 12}px/${top + 2}px -apple-system;
     }
     body::after {
