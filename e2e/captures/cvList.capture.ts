@@ -1,4 +1,5 @@
 import type { Route } from '@playwright/test';
+import { LIMITS } from '../../src/generated';
 import { dropRequest, interceptApi, stallRequest } from '../support/apiFaults';
 import { expect, test } from '../support/captureFixtures';
 import { getCvCard, pressButton, runCvAction, saveHeadline, swipeCvCard } from '../support/cvList';
@@ -66,4 +67,15 @@ test('CV list with a refused save', async ({ page, phone, account, capture, t })
   await expect(page.getByRole('button', { name: t('cvList.refused.action') })).toBeVisible();
   await expect(page.getByText(t('cvList.duplicated'))).toBeHidden();
   await capture('cv-list-refused');
+});
+
+test('CV list at its limit', async ({ page, phone, account, capture, t }) => {
+  for (let cvNumber = 1; cvNumber <= LIMITS.cvCount; cvNumber++) {
+    await account.seedCv('one-page-tr', { title: `CV ${cvNumber}` });
+  }
+  await phone.signIn(account);
+  await expect(getCvCard(page, `CV ${LIMITS.cvCount}`)).toBeVisible();
+  await pressButton(page, t('cvList.newCv'));
+  await expect(page.getByText(t('cvList.limit.message'))).toBeVisible();
+  await capture('cv-list-limit');
 });

@@ -40,11 +40,16 @@ test('Editor with a full CV', async ({ page, phone, account, capture, t, languag
 
   await getButton(page, t('editor.save')).click();
   await capture('editor-saved');
+  await expect(page.getByText(t('editor.saved'), { exact: true })).toBeHidden();
 
   for (const section of ['summary', 'experience', 'skills', 'links'] as const) {
     await expandSection(page, sections[section]);
     await capture(`editor-${section}`);
   }
+
+  await getButton(page, /^LinkedIn,/).click();
+  await capture('entry-existing');
+  await getButton(page, t('common.close')).click();
 
   await getButton(page, 'Main').click();
   await capture('editor-details');
@@ -58,6 +63,20 @@ test('Editor with long text', async ({ page, phone, account, capture, language }
 
   await expandSection(page, CV_LABELS[language].sections.skills);
   await capture('editor-long-skills');
+});
+
+test('Editor with a failed save', async ({ page, phone, account, capture, t }) => {
+  await phone.signIn(account);
+  await createCv(page, t, { title: 'Main' });
+  await getField(page, t('common.fields.fullName')).fill('Deniz Aksoy');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new Error('The storage quota is exceeded');
+    };
+  });
+  await getButton(page, t('editor.save')).click();
+  await expect(page.getByText(t('editor.saveFailed.storageFailed'))).toBeVisible();
+  await capture('editor-save-failed');
 });
 
 test('Experience form', async ({ page, phone, account, capture, t, language }) => {

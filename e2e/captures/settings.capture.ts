@@ -48,6 +48,14 @@ test('Settings of a subscriber, and account deletion', async ({
   await capture('delete-account-pro');
 });
 
+test('Settings after Pro has expired', async ({ page, phone, account, capture, t }) => {
+  await account.grantPro(new Date('2026-09-01T12:00:00Z'));
+  await phone.signIn(account);
+  await pressButton(page, t('settings.title'));
+  await expect(page.getByText(t('settings.plan.free'))).toBeVisible();
+  await capture('settings-pro-expired');
+});
+
 test('Settings without a cached plan', async ({ page, phone, account, capture, t }) => {
   await interceptApi(page, 'GET /account', stallRequest);
   await phone.signIn(account);
