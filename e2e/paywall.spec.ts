@@ -176,9 +176,7 @@ test.describe('a subscriber on Luxe', () => {
 
     await getButton(page, 'Share PDF').click();
 
-    await expect(
-      page.getByText(/^Luxe is one of 8 Pro templates\.\sYour subscription ended/),
-    ).toBeVisible();
+    await expect(page.getByText(/^Luxe is one of 8 Pro templates\.\sPro ended/)).toBeVisible();
   });
 
   test('is gated offline once the cached entitlement has expired', async ({ page, phone }) => {

@@ -65,7 +65,7 @@ describe('a CV edited on two phones', () => {
     expect(screen.getByText('Theirs', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
-  it('warns that "Reload" discards unsaved edits', async () => {
+  it('warns that "Reload" discards unsaved changes', async () => {
     const { server, services, cvId } = await saveOffline();
     typeHeadline('Not saved yet');
     editElsewhere(server, cvId);
@@ -136,7 +136,7 @@ describe('a CV deleted on another phone', () => {
     expect(server.listCvs()).toMatchObject([{ title: 'Main', headline: 'Mine' }]);
   });
 
-  it('closes the editor when it is let go', async () => {
+  it('closes the editor when it is deleted here too', async () => {
     await createDeletionConflict();
 
     await pressButton('Delete it here too');

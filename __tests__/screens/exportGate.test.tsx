@@ -134,9 +134,7 @@ describe('the export gate for a subscriber', () => {
 
     await pressButton('Share PDF');
 
-    expect(
-      screen.getByText(/^Luxe is one of 8 Pro templates\.\sYour subscription ended on /),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/^Luxe is one of 8 Pro templates\.\sPro ended on /)).toBeOnTheScreen();
   });
 
   it('picks up a renewal instead of selling Pro again', async () => {

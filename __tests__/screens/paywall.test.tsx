@@ -34,7 +34,7 @@ describe('the offer', () => {
       screen.getByRole('radio', { name: 'Yearly, $29.99, $2.50 a month, Save 49%' }),
     ).toBeChecked();
     expect(
-      screen.getByRole('radio', { name: 'Monthly, $4.99, Cancel at any time' }),
+      screen.getByRole('radio', { name: 'Monthly, $4.99, Cancel any time' }),
     ).not.toBeChecked();
   });
 
@@ -104,7 +104,7 @@ describe('Buy', () => {
 
     await pressButton(BUY_YEARLY);
 
-    expect(getButton('Completing your purchase…')).toBeBusy();
+    expect(getButton('Completing purchase…')).toBeBusy();
     expect(getButton(RESTORE)).toBeDisabled();
     expect(screen.getByRole('radio', { name: /^Monthly/ })).toBeDisabled();
   });

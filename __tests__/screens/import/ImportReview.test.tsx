@@ -39,7 +39,7 @@ describe('the review', () => {
   it('says how many values were dropped', async () => {
     await importPdf({ server: createImportServer([createJobOperation()], 2) });
 
-    expect(screen.getByText(/^2 values were left out/)).toBeOnTheScreen();
+    expect(screen.getByText(/^2 details were left out/)).toBeOnTheScreen();
   });
 
   it('shows a file name with markup as text', async () => {

@@ -70,7 +70,7 @@ describe('an unreadable file', () => {
     [422, 'pdf_no_text', /scan or a photo/],
     [422, 'pdf_password_protected', /password/],
     [422, 'pdf_corrupt', /damaged/],
-    [422, 'not_a_pdf', /not a PDF/],
+    [422, 'not_a_pdf', /isn't a PDF/],
     [422, 'pdf_too_complex', /too complex/],
   ])('answered with %i %s names the cause', async (status, code, expectedCause) => {
     await importPdf({ server: createFailingServer(createProblem(status, code)) });

@@ -27,7 +27,7 @@ export const editor = {
   skillDragHint: 'Hold a skill, then drag to reorder.',
   removeSkill: 'Remove {{name}}',
   hints: {
-    personal: 'Name, contact details, photo',
+    personal: 'Name, contacts, photo',
     summary: 'Introduce yourself briefly',
     experience: 'Jobs and internships',
     education: 'Schools and degrees',

@@ -21,7 +21,7 @@ export const paywall = {
       message: 'Every template, and more help each day.',
     },
   },
-  expiredOn: 'Your subscription ended on {{date}}.',
+  expiredOn: 'Pro ended on {{date}}.',
   comparison: {
     free: 'Free',
     templates: 'Templates to share',
@@ -36,7 +36,7 @@ export const paywall = {
     yearly: 'Yearly',
     saving: 'Save {{percent}}%',
     monthlyEquivalent: '{{price}} a month',
-    cancelAnyTime: 'Cancel at any time',
+    cancelAnyTime: 'Cancel any time',
   },
   renewalTerms: {
     monthly: 'Renews monthly until you cancel in the store.',
@@ -47,7 +47,7 @@ export const paywall = {
     yearly: 'Buy yearly · {{price}}',
   },
   subscribe: 'Subscribe',
-  purchasing: 'Completing your purchase…',
+  purchasing: 'Completing purchase…',
   restore: 'Restore purchase',
   freeTemplates: 'Free templates',
   activate: 'Activate Pro',

@@ -5,7 +5,6 @@ export const settings = {
     pro: { monthly: 'Pro, monthly', yearly: 'Pro, yearly', none: 'Pro' },
     signedInWith: { platform: 'Signed in with Apple', google: 'Signed in with Google' },
     renews: 'Renews on {{date}} unless you cancel.',
-    expired: 'Pro ended on {{date}}.',
     manage: 'Manage',
     assistantMessages: 'Assistant messages',
     pdfImports: 'PDF imports',

@@ -23,7 +23,7 @@ export const paywall: typeof english = {
       message: 'Tüm şablonlar ve her gün daha çok hak.',
     },
   },
-  expiredOn: 'Aboneliğiniz {{date}} tarihinde sona erdi.',
+  expiredOn: 'Pro, {{date}} tarihinde sona erdi.',
   comparison: {
     free: 'Ücretsiz',
     templates: 'Paylaşılabilen şablon',

@@ -10,7 +10,6 @@ export const settings: typeof english = {
     pro: { monthly: 'Aylık Pro', yearly: 'Yıllık Pro', none: 'Pro' },
     signedInWith: { platform: 'Apple hesabı', google: 'Google hesabı' },
     renews: 'İptal etmezseniz {{date}} tarihinde yenilenir.',
-    expired: 'Pro aboneliğiniz {{date}} tarihinde sona erdi.',
     manage: 'Yönet',
     assistantMessages: 'Asistan mesajı',
     pdfImports: 'PDF aktarımı',

@@ -10,7 +10,7 @@ const UNREADABLE_CAUSES = [
   'pdf_too_complex',
 ] as const;
 
-export type UnreadableCause = (typeof UNREADABLE_CAUSES)[number] | 'fileUnavailable';
+type UnreadableCause = (typeof UNREADABLE_CAUSES)[number] | 'fileUnavailable';
 
 export type ImportFailure =
   | { kind: 'unreadable'; cause: UnreadableCause }

@@ -14,7 +14,7 @@ import { selectIsOnline } from '../../store/networkSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import { toImportFailure, type ImportFailure } from './importFailure';
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' }
   | { status: 'sending'; fileName: string; uploadedRatio: number }
   | { status: 'reviewing'; fileName: string; result: ImportResult }

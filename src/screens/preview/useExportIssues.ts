@@ -16,7 +16,7 @@ import type { DraftPdf } from './draftPdf';
 const MAX_LISTED_CHARACTER_COUNT = { notice: 8, dialog: 60 };
 
 /** Something wrong with the PDF, worded for a banner over the preview and for a dialog at export. */
-export interface ExportIssue {
+interface ExportIssue {
   notice: { icon: IconName; message: string; action?: { label: string; onPress: () => void } };
   dialog: DialogContent;
 }

@@ -11,7 +11,7 @@ import { useAppStore } from '../../store/hooks';
 import { renderDraftPdf, writeTemporaryPdf, type DraftPdf } from './draftPdf';
 import { useExportIssues } from './useExportIssues';
 
-export type ExportTarget = 'share' | 'save';
+type ExportTarget = 'share' | 'save';
 
 export interface PdfExport {
   exportPdf: (target: ExportTarget) => Promise<void>;

@@ -50,7 +50,7 @@ export function PlanCard({ account }: { account: Account }) {
       </View>
       {expiresAt !== null && (
         <AppText variant="callout">
-          {t(isPro ? 'settings.plan.renews' : 'settings.plan.expired', {
+          {t(isPro ? 'settings.plan.renews' : 'paywall.expiredOn', {
             date: formatDate(expiresAt, language),
           })}
         </AppText>
