@@ -1,4 +1,4 @@
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, ne } from 'drizzle-orm';
 import { runUserTransaction } from '../account/users.js';
 import type { Queryable, Transaction } from '../db/database.js';
 import { isUniqueViolation } from '../db/databaseErrors.js';
@@ -51,10 +51,25 @@ async function grantPurchase(
       target: entitlements.userId,
       set: values,
       setWhere: lt(entitlements.expiresAt, expiresAt),
-    })
-    .catch((error: unknown) => {
-      throw isUniqueViolation(error) ? new ProblemError('purchase_in_use') : error;
     });
+}
+
+/** Frees `purchaseId` from another account on which it has expired. */
+async function releaseExpiredPurchase(
+  database: Queryable,
+  userId: string,
+  purchaseId: string,
+  now: Date,
+): Promise<void> {
+  await database
+    .delete(entitlements)
+    .where(
+      and(
+        eq(entitlements.purchaseId, purchaseId),
+        ne(entitlements.userId, userId),
+        lte(entitlements.expiresAt, now),
+      ),
+    );
 }
 
 async function revokePurchase(database: Queryable, purchaseId: string, now: Date): Promise<void> {
@@ -75,7 +90,21 @@ export async function redeemPurchase(
     await revokePurchase(database, purchase.purchaseId, clock.now());
     return;
   }
-  await runUserTransaction(database, userId, transaction =>
-    grantPurchase(transaction, userId, purchase, clock.now()),
-  );
+  const isActive = purchase.expiresAt > clock.now();
+  if (isActive) {
+    await releaseExpiredPurchase(database, userId, purchase.purchaseId, clock.now());
+  }
+  try {
+    await runUserTransaction(database, userId, transaction =>
+      grantPurchase(transaction, userId, purchase, clock.now()),
+    );
+  } catch (error) {
+    if (!isUniqueViolation(error)) {
+      throw error;
+    }
+    // Another account holds the purchase. An expired one grants nothing, so it is no conflict.
+    if (isActive) {
+      throw new ProblemError('purchase_in_use');
+    }
+  }
 }

@@ -106,6 +106,25 @@ describe('one purchase', () => {
     expectProblem(response, 409, 'purchase_in_use');
   });
 
+  it('is no conflict on a second account once it has expired', async () => {
+    const [expiresAt, purchaseId] = [getTimeAfter(-DAY_MS), randomUUID()];
+    await (await server.signIn()).purchase(expiresAt, { purchaseId });
+
+    const response = await (await server.signIn()).purchase(expiresAt, { purchaseId });
+
+    expect(response.body.entitlement.tier).toBe('free');
+  });
+
+  it('moves to the account that renews it after its expiry', async () => {
+    const purchaseId = randomUUID();
+    await (await server.signIn()).purchase(getTimeAfter(-DAY_MS), { purchaseId });
+    const user = await server.signIn();
+
+    await user.purchase(getTimeAfter(DAY_MS), { purchaseId });
+
+    expect(await getTier(user)).toBe('pro');
+  });
+
   it('serves exactly one of the accounts that send it at once', async () => {
     const purchaseId = randomUUID();
     const users = await runConcurrently(6, () => server.signIn());
