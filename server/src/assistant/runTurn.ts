@@ -2,12 +2,12 @@ import { detectLanguage } from '../grounding/language.js';
 import { createRequiredTextSchema, type Language } from '../http/commonSchemas.js';
 import type { ModelClient, ModelMessage } from '../llm/modelClient.js';
 import type { Operation } from '../operations/operationSchema.js';
+import { runInWorker } from '../workers/workerPool.js';
 import type { AssistantRequest } from './assistantSchemas.js';
 import { getFallbackQuestion } from './fallbackQuestions.js';
 import { createModelInput } from './modelInput.js';
 import { modelReplySchema, REPLY_SCHEMA_NAME, type ModelReply } from './modelReply.js';
 import { createRepairPrompt, SYSTEM_PROMPT } from './prompt.js';
-import { reviewInWorker } from './reviewPool.js';
 import type { Violation } from './violation.js';
 
 type TurnResult = { operations: Operation[] } | { question: string };
@@ -60,7 +60,8 @@ export async function runTurn(
       const question = reply.question.trim();
       return { result: { question }, violations: checkQuestion(question, userLanguage) };
     }
-    const { operations, violations } = await reviewInWorker(
+    const { operations, violations } = await runInWorker(
+      'reviewReply',
       { request, operations: reply.operations, now },
       signal,
     );

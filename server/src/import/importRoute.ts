@@ -1,6 +1,6 @@
 import { defineUserRoute } from '../http/route.js';
 import { runModelTask } from '../llm/runModelTask.js';
-import { groundExtraction } from './groundExtraction.js';
+import { runInWorker } from '../workers/workerPool.js';
 import { createImportOperations } from './importOperations.js';
 import { createImportMessages } from './importPrompt.js';
 import { extractedCvSchema, importRequestSchema, importResultSchema } from './importSchemas.js';
@@ -50,10 +50,10 @@ export const importRoute = defineUserRoute({
           messages: createImportMessages(pdfText, body.language),
           signal,
         });
-        const { cv, droppedValueCount } = groundExtraction(
-          extracted,
-          pdfText,
-          dependencies.clock.now(),
+        const { cv, droppedValueCount } = await runInWorker(
+          'groundImport',
+          { extracted, pdfText, now: dependencies.clock.now() },
+          signal,
         );
         return { operations: createImportOperations(cv), droppedValueCount };
       },

@@ -1,12 +1,13 @@
 import { expect, it } from 'vitest';
-import { reviewInWorker } from '../../src/assistant/reviewPool.js';
-import { addSkill, createMessages, ENGLISH, NOW } from './support/fixtures.js';
+import { runInWorker } from '../../src/workers/workerPool.js';
+import { addSkill, createMessages, ENGLISH, NOW } from '../assistant/support/fixtures.js';
 
 it('fails as a timeout, which is refunded, when the turn is aborted during a review', async () => {
   const controller = new AbortController();
   const request = { cv: ENGLISH.cv, messages: createMessages('I know Go') };
 
-  const review = reviewInWorker(
+  const review = runInWorker(
+    'reviewReply',
     { request, operations: [addSkill('Go')], now: NOW },
     controller.signal,
   );

@@ -1,8 +1,9 @@
 import { extname } from 'node:path';
 import { Piscina } from 'piscina';
 import { ModelError } from '../llm/modelError.js';
-import type { Review } from './reviewOperations.js';
-import type { ReviewTask } from './reviewWorker.js';
+import type * as workerTasks from './workerTasks.js';
+
+type Tasks = typeof workerTasks;
 
 // The worker is a sibling module: JavaScript in the build, TypeScript when run from source.
 const MODULE_EXTENSION = extname(import.meta.url);
@@ -13,9 +14,8 @@ function getLoaderArgument(): string {
   return `--import=data:text/javascript,${encodeURIComponent(script)}`;
 }
 
-const pool = new Piscina<ReviewTask, Review>({
-  filename: new URL(`reviewWorker${MODULE_EXTENSION}`, import.meta.url).href,
-  name: 'runReviewTask',
+const pool = new Piscina<unknown, unknown>({
+  filename: new URL(`workerTasks${MODULE_EXTENSION}`, import.meta.url).href,
   execArgv: MODULE_EXTENSION === '.ts' ? [getLoaderArgument()] : [],
   minThreads: 0,
   maxThreads: 2,
@@ -24,9 +24,13 @@ const pool = new Piscina<ReviewTask, Review>({
 });
 
 /** Runs in a worker thread, because grounding a request at every limit would block the event loop. */
-export async function reviewInWorker(task: ReviewTask, signal: AbortSignal): Promise<Review> {
+export async function runInWorker<Name extends keyof Tasks>(
+  name: Name,
+  input: Parameters<Tasks[Name]>[0],
+  signal: AbortSignal,
+): Promise<ReturnType<Tasks[Name]>> {
   try {
-    return await pool.run(task, { signal });
+    return (await pool.run(input, { name, signal })) as ReturnType<Tasks[Name]>;
   } catch (error) {
     throw signal.aborted ? new ModelError('timeout') : error;
   }
