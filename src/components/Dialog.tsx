@@ -3,8 +3,16 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { FADE_DURATION_MS, RADIUS, SHADOW, SPACING, useThemedStyles, type Colors } from '../theme';
-import { AppText } from './AppText';
+import {
+  FADE_DURATION_MS,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SHADOW,
+  SPACING,
+  useThemedStyles,
+  type Colors,
+} from '../theme';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { Button } from './Button';
 
 export interface DialogContent {
@@ -58,25 +66,29 @@ export function Dialog({
         style={styles.dialog}
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="header">
-            {title}
-          </AppText>
-          <AppText color="mutedText" style={styles.message}>
-            {message}
-          </AppText>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => onAnswer(true)}
-          />
-          {cancelLabel !== null && (
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="secondary"
-              onPress={cancel}
-            />
-          )}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.title}>
+            <AppText role="heading" variant="header">
+              {title}
+            </AppText>
+            <AppText color="mutedText">{message}</AppText>
+          </MaxFontScaleContext>
         </ScrollView>
+        <View style={styles.actions}>
+          <MaxFontScaleContext value={MAX_FONT_SCALE.bar}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => onAnswer(true)}
+            />
+            {cancelLabel !== null && (
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant="secondary"
+                onPress={cancel}
+              />
+            )}
+          </MaxFontScaleContext>
+        </View>
       </View>
     </Animated.View>
   );
@@ -102,7 +114,7 @@ function createStyles(colors: Colors) {
       backgroundColor: colors.surface,
       boxShadow: SHADOW.floating,
     },
-    content: { gap: SPACING.sm, padding: SPACING.xl },
-    message: { marginBottom: SPACING.md },
+    content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.md },
+    actions: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.sm },
   });
 }

@@ -12,7 +12,7 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useSheetPresentation, type SheetPresentation } from '../hooks/useSheetPresentation';
-import { GUTTER, RADIUS, SPACING, useThemedStyles, type Colors } from '../theme';
+import { GUTTER, MAX_FONT_SCALE, RADIUS, SPACING, useThemedStyles, type Colors } from '../theme';
 import { AppText } from './AppText';
 import { useSheetRegistration } from './SheetProvider';
 import { Touchable } from './Touchable';
@@ -73,7 +73,12 @@ export function Sheet({ title, children, ...presentation }: SheetProps) {
           onPress={() => onClose()}
           style={styles.handle}
         />
-        <AppText role="heading" variant="header" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="header"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IsInSheetContext value>{children}</IsInSheetContext>
