@@ -48,3 +48,10 @@ it.each(['en', 'tr'])('words every iOS usage description in %s', language => {
 it('has no App Transport Security exception in a release build', () => {
   expect(readText(INFO_PLIST)).not.toMatch(/NSAllowsLocalNetworking|NSExceptionDomains/);
 });
+
+// A recreated activity mounts a new `App`, whose store has no unsaved draft.
+it.each(['fontScale', 'locale', 'uiMode'])('keeps the Android activity when %s changes', name => {
+  expect(readText('android/app/src/main/AndroidManifest.xml')).toMatch(
+    new RegExp(`android:configChanges="[^"]*\\b${name}\\b`),
+  );
+});
