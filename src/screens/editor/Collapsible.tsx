@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPACING, SPRING } from '../../theme';
@@ -30,13 +30,17 @@ export function Collapsible({ isExpanded, children }: CollapsibleProps) {
     );
   }, [isExpanded, progress]);
 
+  // A hidden screen measures 0, which would collapse the card and lose the scroll position.
+  function handleContentLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > 0) {
+      contentHeight.set(layout.height);
+    }
+  }
+
   return (
     <Animated.View style={[styles.frame, heightStyle]}>
       {isMounted && (
-        <View
-          style={styles.content}
-          onLayout={event => contentHeight.set(event.nativeEvent.layout.height)}
-        >
+        <View style={styles.content} onLayout={handleContentLayout}>
           {children}
         </View>
       )}

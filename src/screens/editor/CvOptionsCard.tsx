@@ -10,7 +10,7 @@ import { selectDraftCv } from '../../store/draftSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useIsTextLarge } from '../../theme';
 import { CvDetailsSheet } from './CvDetailsSheet';
-import { SectionIcon } from './SectionCard';
+import { SectionIcon } from './SectionIcon';
 
 export function CvOptionsCard() {
   const { t } = useTranslation();
@@ -31,14 +31,14 @@ export function CvOptionsCard() {
           {...rowProps}
           title={t('editor.details')}
           subtitle={`${title} · ${LANGUAGE_NAMES[language]}`}
-          leading={!isTextLarge && <SectionIcon name="options-outline" />}
+          leading={<SectionIcon name="options-outline" />}
           onPress={() => setIsSheetOpen(true)}
         />
         <Row
           {...rowProps}
           title={t('editor.fillFromPdf')}
           subtitle={t('editor.hints.import')}
-          leading={!isTextLarge && <SectionIcon name="document-attach-outline" />}
+          leading={<SectionIcon name="document-attach-outline" />}
           onPress={() => navigation.navigate('Import')}
         />
       </DividedCard>

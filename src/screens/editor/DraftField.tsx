@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type RefObject } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from '../../components/TextField';
@@ -42,6 +42,9 @@ export function DraftField({ field, inputRef, isFocusRequested, ...props }: Draf
     }, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [inputRef, isFocusRequested, navigation]);
+
+  // Not `Keyboard.dismiss`, which would also blur a field that the next screen has just focused.
+  useFocusEffect(useCallback(() => () => inputRef.current?.blur(), [inputRef]));
 
   function findError(): string | undefined {
     if (isTyping) {

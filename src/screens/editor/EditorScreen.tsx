@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Keyboard } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { LIST_SECTIONS } from '../../cv/sections';
@@ -20,15 +19,7 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   const dispatch = useAppDispatch();
   const focusField = route.params?.focusField;
 
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        Keyboard.dismiss();
-        dispatch(typingEnded());
-      },
-      [dispatch],
-    ),
-  );
+  useFocusEffect(useCallback(() => () => dispatch(typingEnded()), [dispatch]));
 
   return (
     <Screen header={<EditorHeader />} floating={<EditorToolbar />}>

@@ -14,7 +14,8 @@ import { selectDraftCv } from '../../store/draftSelectors';
 import { moveDraftItem } from '../../store/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { EntryRow } from './EntryRow';
-import { SectionCard, SectionIcon } from './SectionCard';
+import { SectionCard } from './SectionCard';
+import { SectionIcon } from './SectionIcon';
 import { SkillChips } from './SkillChips';
 
 const ICONS: Record<ListSection, IconName> = {

@@ -1,13 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { Card, Divider } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { RADIUS, SPRING, useColors, useIsTextLarge } from '../../theme';
+import { SPRING, useIsTextLarge } from '../../theme';
 import { Collapsible } from './Collapsible';
-
-const TILE_SIZE = 40;
 
 interface SectionCardProps {
   /** The section's name for screen readers. */
@@ -50,7 +47,7 @@ export function SectionCard({
         lineCount={isTextLarge ? 2 : 1}
         aria-label={[...new Set([label, title, subtitle])].join(', ')}
         aria-expanded={isExpanded}
-        leading={!isTextLarge && leading}
+        leading={leading}
         trailing={
           <Animated.View style={chevronStyle}>
             <Icon name="chevron-down" size="medium" color="mutedText" />
@@ -65,22 +62,3 @@ export function SectionCard({
     </Card>
   );
 }
-
-export function SectionIcon({ name }: { name: IconName }) {
-  const colors = useColors();
-  return (
-    <View style={[styles.tile, { backgroundColor: colors.mutedSurface }]}>
-      <Icon name={name} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.tile,
-  },
-});

@@ -5,7 +5,8 @@ import { LIMITS } from '../../generated';
 import { selectDraftCv } from '../../store/draftSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { DraftField } from './DraftField';
-import { SectionCard, SectionIcon } from './SectionCard';
+import { SectionCard } from './SectionCard';
+import { SectionIcon } from './SectionIcon';
 
 /** More than one line of the collapsed card can show. */
 const EXCERPT_LENGTH = 120;
