@@ -86,6 +86,14 @@ describe('Template Picker', () => {
     expect(getCellNames()).toEqual(Array(8).fill(expect.stringMatching(/, Pro$/)));
   });
 
+  it('offers no preview of a template that the filter hides', async () => {
+    await renderPicker({ templateId: 'luxe' });
+
+    await pressRadio('Free');
+
+    expect(screen.getByRole('button', { name: 'Choose a template' })).toBeDisabled();
+  });
+
   it('sets a template as one undo step, however often it is tapped', async () => {
     await renderPicker();
     await pressRadio('Luxe, Pro');

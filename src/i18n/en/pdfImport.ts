@@ -84,7 +84,7 @@ export const pdfImport = {
   },
   serverError: {
     title: "Couldn't finish the import",
-    message: 'Something went wrong on our side. Your CV is unchanged.',
+    message: "The server didn't answer as expected. Your CV is unchanged.",
   },
   chooseAnother: 'Choose another PDF',
   backToEditor: 'Fill in by hand',

@@ -3,6 +3,7 @@ export const templatePicker = {
   filterLabel: 'Show templates',
   filters: { all: 'All', free: 'Free', pro: 'Pro' },
   preview: 'Preview {{template}}',
+  nothingSelected: 'Choose a template',
   sampleContent:
     'Sample text fills these pages until you add your own. It never goes into your CV.',
   descriptions: {

@@ -50,7 +50,7 @@ export const paywall: typeof english = {
   },
   subscribe: 'Abone ol',
   purchasing: 'İşlem tamamlanıyor…',
-  restore: 'Aboneliği geri yükle',
+  restore: 'Geri yükle',
   freeTemplates: 'Ücretsiz şablonlar',
   activate: "Pro'yu etkinleştir",
   activating: 'Pro etkinleştiriliyor…',

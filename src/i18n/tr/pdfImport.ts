@@ -91,7 +91,7 @@ export const pdfImport: typeof english = {
   },
   serverError: {
     title: 'Aktarım tamamlanamadı',
-    message: "Sunucumuzda bir sorun oluştu. CV'nizde hiçbir şey değişmedi.",
+    message: "Sunucudan beklenen yanıt gelmedi. CV'nizde hiçbir şey değişmedi.",
   },
   chooseAnother: 'Başka bir PDF seç',
   backToEditor: 'Elle doldur',

@@ -5,6 +5,7 @@ export const templatePicker: typeof english = {
   filterLabel: 'Gösterilen şablonlar',
   filters: { all: 'Tümü', free: 'Ücretsiz', pro: 'Pro' },
   preview: '{{template}} ile önizle',
+  nothingSelected: 'Bir şablon seçin',
   sampleContent: "Şimdilik örnek metin görünüyor. Bu metin CV'nize eklenmez.",
   descriptions: {
     modern: 'Yalın, iki sütunlu',

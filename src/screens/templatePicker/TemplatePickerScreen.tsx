@@ -28,6 +28,8 @@ export function TemplatePickerScreen({ navigation, route }: ScreenProps<'Templat
   const store = useAppStore();
   const selectedId = useAppSelector(state => selectDraftCv(state).templateId);
   const filter = route.params?.filter ?? 'all';
+  const listedIds = TEMPLATE_IDS_BY_FILTER[filter];
+  const isSelectionListed = listedIds.includes(selectedId);
 
   // Stable, so that a tap renders only the two cells whose selection changes.
   const selectTemplate = useCallback(
@@ -55,18 +57,19 @@ export function TemplatePickerScreen({ navigation, route }: ScreenProps<'Templat
       }
       footer={
         <Button
-          label={t('templatePicker.preview', { template: TEMPLATE_CATALOG[selectedId].name })}
-          icon="document-text-outline"
+          label={
+            isSelectionListed
+              ? t('templatePicker.preview', { template: TEMPLATE_CATALOG[selectedId].name })
+              : t('templatePicker.nothingSelected')
+          }
+          icon={isSelectionListed ? 'document-text-outline' : undefined}
+          isDisabled={!isSelectionListed}
           // `pop` returns to a Preview that is already in the stack: a second PdfView crashes Android.
           onPress={() => navigation.navigate('Preview', undefined, { pop: true })}
         />
       }
     >
-      <TemplateGrid
-        listedIds={TEMPLATE_IDS_BY_FILTER[filter]}
-        selectedId={selectedId}
-        onSelect={selectTemplate}
-      />
+      <TemplateGrid listedIds={listedIds} selectedId={selectedId} onSelect={selectTemplate} />
     </Screen>
   );
 }
