@@ -39,7 +39,7 @@ export const DARK_COLORS: Colors = {
   mutedSurface: '#2c2c2e',
   raisedSurface: '#323236',
   track: '#2f2f33',
-  border: '#333338',
+  border: '#3c3c42',
   strongBorder: '#63636d',
   text: '#f3f4f6',
   mutedText: '#9ca3af',

@@ -8,7 +8,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useNow } from '../../hooks/useNow';
 import { formatShortDate, formatTime, getRelativeDay } from '../../i18n/dateFormat';
 import { PAGE_ASPECT_RATIO } from '../../pdf/layout/page';
-import { RADIUS, SPACING, useThemedStyles, type Colors } from '../../theme';
+import { RADIUS, SPACING, useIsTextLarge, useThemedStyles, type Colors } from '../../theme';
 
 const PAGE_WIDTH = 52;
 
@@ -25,6 +25,7 @@ export function VersionTile({ label, cv, changedAt }: VersionTileProps) {
   const styles = useThemedStyles(createStyles);
   const language = useLanguage();
   const nowMs = useNow();
+  const isTextLarge = useIsTextLarge();
   const time =
     changedAt &&
     t(`conflict.changedAt.${getRelativeDay(changedAt, nowMs)}`, {
@@ -34,9 +35,8 @@ export function VersionTile({ label, cv, changedAt }: VersionTileProps) {
   const details = [cv === null && t('conflict.deleted'), time].filter(Boolean);
   return (
     <View accessible role="group" aria-label={[label, ...details].join(', ')} style={styles.tile}>
-      {cv ? (
-        <CvMiniature cv={cv} width={PAGE_WIDTH} />
-      ) : (
+      {!isTextLarge && cv !== null && <CvMiniature cv={cv} width={PAGE_WIDTH} />}
+      {!isTextLarge && cv === null && (
         <View style={styles.deletedPage}>
           <Icon name="trash-outline" color="mutedText" />
         </View>

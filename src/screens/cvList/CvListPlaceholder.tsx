@@ -7,7 +7,7 @@ import { selectListStatus } from '../../store/cvSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
 import { refreshCvs } from '../../store/syncThunks';
-import { SPACING } from '../../theme';
+import { SPACING, useIsTextLarge } from '../../theme';
 import { CvCardSkeleton } from './CvCard';
 
 const TEMPLATE_IDS = ['nordic', 'modern', 'classic'] as const;
@@ -19,6 +19,7 @@ export function CvListPlaceholder({ onCreate }: { onCreate: () => void }) {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectListStatus);
   const isOnline = useAppSelector(selectIsOnline);
+  const isTextLarge = useIsTextLarge();
   const fanHeight = Math.min(
     FAN_HEIGHT.max,
     useWindowDimensions().height * FAN_HEIGHT.shareOfWindow,
@@ -27,7 +28,7 @@ export function CvListPlaceholder({ onCreate }: { onCreate: () => void }) {
   if (status === 'loaded') {
     return (
       <EmptyState
-        illustration={<PageFan templateIds={TEMPLATE_IDS} height={fanHeight} />}
+        illustration={!isTextLarge && <PageFan templateIds={TEMPLATE_IDS} height={fanHeight} />}
         title={t('cvList.empty.title')}
         message={t('cvList.empty.message')}
       >

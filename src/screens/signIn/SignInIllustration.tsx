@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PageFan } from '../../components/PageFan';
 
 const TEMPLATE_IDS = ['creative', 'executive', 'horizon'] as const;
-const FAN_HEIGHT = { min: 72, max: 440, maxShareOfWidth: 0.75 };
+const FAN_HEIGHT = { min: 72, max: 440, maxShareOfWidth: 0.7 };
 
 /** Takes the height that the text and the buttons leave, and is omitted when that is too little. */
 export function SignInIllustration() {
