@@ -6,10 +6,10 @@ import { Touchable } from '../../components/Touchable';
 import type { Candidate } from '../../cv/importCandidates';
 import type { Review } from '../../cv/importReview';
 import { useLanguage } from '../../hooks/useLanguage';
-import { SIZE, SPACING } from '../../theme';
+import { SIZE, SPACING, useIsTextLarge } from '../../theme';
 import { describeCandidate } from './candidateText';
 
-const LINE_COUNT = { summary: 5, other: 2 };
+const LINE_COUNT = { long: 5, short: 2 };
 
 interface CandidateRowProps {
   candidate: Candidate;
@@ -29,6 +29,7 @@ export function CandidateRow({ candidate, review, onPress }: CandidateRowProps) 
   const isChecked = review.checkedIds.has(candidate.id);
   const hasErrors = candidate.errors.length > 0;
   const isSummary = candidate.section === 'summary';
+  const lineCount = useIsTextLarge() ? LINE_COUNT.long : LINE_COUNT.short;
   return (
     <Touchable
       role={hasErrors ? 'button' : 'checkbox'}
@@ -46,12 +47,12 @@ export function CandidateRow({ candidate, review, onPress }: CandidateRowProps) 
       <View style={styles.text}>
         <AppText
           variant={isSummary ? 'callout' : 'body'}
-          numberOfLines={LINE_COUNT[isSummary ? 'summary' : 'other']}
+          numberOfLines={isSummary ? LINE_COUNT.long : lineCount}
         >
           {title}
         </AppText>
         {subtitle !== '' && (
-          <AppText variant="secondary" color="mutedText" numberOfLines={LINE_COUNT.other}>
+          <AppText variant="secondary" color="mutedText" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         )}

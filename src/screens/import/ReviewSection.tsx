@@ -20,8 +20,10 @@ import { LIMITS } from '../../generated';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSectionLabel } from '../../hooks/useSectionLabel';
 import { useServices } from '../../hooks/useServices';
-import { SIZE, SPACING } from '../../theme';
+import { SIZE, SPACING, TYPOGRAPHY } from '../../theme';
 import { CandidateRow } from './CandidateRow';
+
+const BULK_BUTTON_PADDING = (SIZE.touchTarget - TYPOGRAPHY.secondaryStrong.lineHeight) / 2;
 
 interface ReviewSectionProps {
   section: Section;
@@ -128,12 +130,7 @@ export function ReviewSection({ section, review, onChange, onOpen }: ReviewSecti
 
 const styles = StyleSheet.create({
   // A full touch target that takes only the caption's height.
-  bulkButton: {
-    minHeight: SIZE.touchTarget,
-    justifyContent: 'center',
-    marginVertical: -SPACING.md - 1,
-    paddingLeft: SPACING.lg,
-  },
+  bulkButton: { marginVertical: -BULK_BUTTON_PADDING, paddingVertical: BULK_BUTTON_PADDING },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.lg },
   footnote: { paddingHorizontal: SPACING.xs },
 });
