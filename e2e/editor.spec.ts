@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { answerDialog, createCv, getCvCard, openCv } from './support/cvList';
 import { dragTo, expandSection, getButton, getField, pickDate } from './support/editor';
 import { expect, test } from './support/fixtures';
@@ -64,6 +65,29 @@ test('dragging a row reorders the saved section', async ({ page, phone, account 
   await expect
     .poll(async () => (await account.listCvs())[0].experience)
     .toEqual([experience[1], experience[2], experience[0]]);
+});
+
+test('a long section, whose rows first show plain, can be reordered', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const references = Array.from({ length: 20 }, (_, index) => ({
+    id: randomUUID(),
+    name: `Person ${index}`,
+    position: null,
+    contact: null,
+  }));
+  await account.seedCv({ fullName: 'Gül Şen', references });
+  await phone.signIn(account);
+  await openCv(page, 'Main');
+  await expandSection(page, 'References');
+  const handles = page.getByTestId('drag-handle');
+
+  await dragTo(page, handles.nth(3), handles.nth(2));
+  await getButton(page, 'Save').click();
+
+  await expect.poll(async () => (await account.listCvs())[0].references[2].name).toBe('Person 3');
 });
 
 test('holding and dragging a skill reorders the saved skills', async ({ page, phone, account }) => {

@@ -1,10 +1,13 @@
-import { useCallback, useRef, type ReactNode } from 'react';
+import { Fragment, useCallback, useDeferredValue, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useSortableProps, type MoveHandler } from '../hooks/useSortableProps';
 import { SIZE, SPACING, useThemedStyles, type Colors } from '../theme';
 import { Icon } from './Icon';
 import { useScreenScrollRef } from './ScreenScrollView';
+
+/** Draggable rows are slow to mount, so a longer list shows plain rows first. */
+const MAX_EAGER_ROW_COUNT = 12;
 
 interface SortableListProps<Item> {
   items: Item[];
@@ -24,20 +27,22 @@ export function SortableList<Item extends { id: string }>({
   const scrollRef = useScreenScrollRef();
   const hasFocus = useRef(false);
   const isSortable = items.length > 1;
+  const isGridMounted = useDeferredValue(true, items.length <= MAX_EAGER_ROW_COUNT);
+  const Handle = isGridMounted ? Sortable.Handle : Fragment;
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
       <View style={styles.row}>
         <View style={styles.content}>{renderItem(item, index)}</View>
         {isSortable && (
-          <Sortable.Handle>
+          <Handle>
             <View testID="drag-handle" style={styles.handle}>
               <Icon name="reorder-two-outline" color="mutedText" />
             </View>
-          </Sortable.Handle>
+          </Handle>
         )}
       </View>
     ),
-    [isSortable, renderItem, styles],
+    [Handle, isSortable, renderItem, styles],
   );
 
   // A new row waits at the top of the list until it is measured, so the keyboard's own scroll to
@@ -48,6 +53,11 @@ export function SortableList<Item extends { id: string }>({
     }
   }
 
+  if (!isGridMounted) {
+    return items.map((item, index) => (
+      <Fragment key={item.id}>{renderRow({ item, index })}</Fragment>
+    ));
+  }
   return (
     <View
       onFocus={() => (hasFocus.current = true)}
