@@ -1,23 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Client } from 'pg';
 import { startDevServer } from '../../scripts/startDevServer';
+import { findFreePort } from '../../server/dev/freePort';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/sayfa';
 
 type Teardown = () => Promise<void>;
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, 'localhost');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 function getDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);

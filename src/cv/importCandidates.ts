@@ -2,7 +2,7 @@ import type { CvContent, FieldError, ImportOperation } from '../generated';
 import { formatUrl } from './entryText';
 import { createBlankEntry, createEntry, getItems } from './items';
 import { foldText } from './letterCase';
-import { PERSONAL_FIELDS, type Section, type SectionEntry, type TextField } from './sections';
+import { TEXT_FIELDS, type Section, type SectionEntry, type TextField } from './sections';
 
 interface CandidateBase {
   id: string;
@@ -40,7 +40,7 @@ function convertOperation(operation: ImportOperation, createId: () => string): C
   const { section, validationErrors: errors = [] } = operation;
   if (operation.type === 'set') {
     const values: Partial<Record<TextField, string>> = operation.values;
-    return [...PERSONAL_FIELDS, 'summary' as const].flatMap(field => {
+    return TEXT_FIELDS.flatMap(field => {
       const text = values[field];
       return text ? { id: createId(), section, errors, field, text } : [];
     });

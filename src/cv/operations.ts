@@ -1,9 +1,7 @@
 import type { CvContent, Operation } from '../generated';
 import { createEntry, getItems, upsertItem } from './items';
 import { normalizeEntry, normalizeTextField } from './normalization';
-import { PERSONAL_FIELDS, type ListSection, type SectionItem, type TextField } from './sections';
-
-const TEXT_FIELDS: TextField[] = [...PERSONAL_FIELDS, 'summary'];
+import { TEXT_FIELDS, type ListSection, type SectionItem, type TextField } from './sections';
 
 function normalizeItem(section: ListSection, item: SectionItem): SectionItem {
   return normalizeEntry(createEntry(section, item)).item;

@@ -12,10 +12,12 @@ export const LIST_SECTIONS = [
 
 export const PERSONAL_FIELDS = ['fullName', 'headline', 'email', 'phone', 'location'] as const;
 
+export const TEXT_FIELDS = [...PERSONAL_FIELDS, 'summary'] as const;
+
 export type ListSection = (typeof LIST_SECTIONS)[number];
 export type Section = 'personal' | 'summary' | ListSection;
 export type PersonalField = (typeof PERSONAL_FIELDS)[number];
-export type TextField = PersonalField | 'summary';
+export type TextField = (typeof TEXT_FIELDS)[number];
 
 export type SectionItem<S extends ListSection = ListSection> = CvContent[S][number];
 

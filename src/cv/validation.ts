@@ -2,7 +2,7 @@ import type { core, ZodType } from 'zod';
 import { zCvContent, zExperienceItem, type CvContent } from '../generated';
 import { isEndBeforeStart } from './dates';
 import { normalizeLine } from './normalization';
-import { PERSONAL_FIELDS, type SectionEntry, type TextField } from './sections';
+import { TEXT_FIELDS, type SectionEntry, type TextField } from './sections';
 
 export interface ValidationError {
   code:
@@ -55,9 +55,7 @@ export function findTextFieldError(
 
 /** The first personal field, or the summary, that the server would refuse. */
 export function findInvalidTextField(cv: CvContent): TextField | undefined {
-  return [...PERSONAL_FIELDS, 'summary' as const].find(field =>
-    findTextFieldError(field, cv[field]),
-  );
+  return TEXT_FIELDS.find(field => findTextFieldError(field, cv[field]));
 }
 
 export function findTitleError(title: string): ValidationError | undefined {
