@@ -4,6 +4,7 @@ import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { CvListScreen } from '../screens/cvList/CvListScreen';
 import { DeleteAccountScreen } from '../screens/deleteAccount/DeleteAccountScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
+import { LeaveGuard } from '../screens/editor/LeaveGuard';
 import { EntryFormScreen } from '../screens/entryForm/EntryFormScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
@@ -31,6 +32,16 @@ function renderScreenLayout({ navigation, children }: ScreenLayoutProps) {
   );
 }
 
+/** The guard is outside the error boundary, so that it still asks when the Editor fails to render. */
+function renderEditorLayout(props: ScreenLayoutProps) {
+  return (
+    <>
+      <LeaveGuard />
+      {renderScreenLayout(props)}
+    </>
+  );
+}
+
 export function RootNavigator() {
   return (
     <Stack.Navigator
@@ -38,7 +49,7 @@ export function RootNavigator() {
       screenLayout={renderScreenLayout}
     >
       <Stack.Screen name="CvList" component={CvListScreen} />
-      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="Editor" component={EditorScreen} layout={renderEditorLayout} />
       <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
       <Stack.Screen name="Preview" component={PreviewScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

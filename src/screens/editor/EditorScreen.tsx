@@ -9,7 +9,6 @@ import { useAppDispatch } from '../../store/hooks';
 import { CvOptionsCard } from './CvOptionsCard';
 import { EditorHeader } from './EditorHeader';
 import { EditorToolbar, TOOLBAR_HEIGHT } from './EditorToolbar';
-import { LeaveGuard } from './LeaveGuard';
 import { ListSectionCard } from './ListSectionCard';
 import { PersonalCard } from './PersonalCard';
 import { SummaryCard } from './SummaryCard';
@@ -23,7 +22,6 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
 
   return (
     <Screen header={<EditorHeader />} floating={<EditorToolbar />}>
-      <LeaveGuard />
       <ScreenScrollView floatingHeight={TOOLBAR_HEIGHT}>
         <PersonalCard focusField={focusField === 'summary' ? undefined : focusField} />
         <SummaryCard isFocusRequested={focusField === 'summary'} />
