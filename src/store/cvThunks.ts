@@ -4,7 +4,7 @@ import { createBlankCv } from '../cv/blankCv';
 import type { CvContent, Language } from '../generated';
 import type { UserStorage } from '../storage/userStorage';
 import { selectCanAddCv, selectCvRecord } from './cvSelectors';
-import { draftClosed, draftIdChanged, draftOpened, draftSaved } from './draftSlice';
+import { draftClosed, draftIdChanged, draftOpened, draftSaved, savingChanged } from './draftSlice';
 import { persistPhoto } from './photoThunks';
 import { commitRecord, updateRecord, withUserStorage } from './storageThunks';
 import {
@@ -75,7 +75,10 @@ export function saveDraft(): AppThunk<Promise<SaveResult>> {
       return result;
     }
 
-    return dispatch(withUserStorage(writeDraft)).catch(() => 'storageFailed' as const);
+    dispatch(savingChanged(true));
+    return dispatch(withUserStorage(writeDraft))
+      .catch(() => 'storageFailed' as const)
+      .finally(() => dispatch(savingChanged(false)));
   };
 }
 

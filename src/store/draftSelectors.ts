@@ -22,6 +22,10 @@ export function selectHasUnsavedChanges({ draft }: DraftState): boolean {
   return draft !== null && !shallowEqual(draft.cv, draft.savedCv);
 }
 
+export function selectIsSaving({ draft }: DraftState): boolean {
+  return draft !== null && draft.isSaving;
+}
+
 export function selectCanUndo({ draft }: DraftState): boolean {
   return draft !== null && draft.undoStack.length > 0;
 }

@@ -19,6 +19,8 @@ export interface Draft {
   cv: CvContent;
   /** `null` until the CV is saved for the first time. */
   savedCv: CvContent | null;
+  /** True from Save until its write to the phone has succeeded or failed. */
+  isSaving: boolean;
   undoStack: UndoStep[];
   undoneStepIds: string[];
   /** The field whose keystrokes join the top undo step. */
@@ -74,6 +76,7 @@ const draftSlice = createSlice({
         openId: payload.openId,
         cv: payload.cv,
         savedCv: payload.isSaved ? payload.cv : null,
+        isSaving: false,
         undoStack: [],
         undoneStepIds: [],
         typingField: null,
@@ -135,6 +138,8 @@ const draftSlice = createSlice({
       };
     }),
 
+    savingChanged: updateDraft((draft, isSaving: boolean) => ({ ...draft, isSaving })),
+
     /** `cv` is what was written. Edits made during the write stay unsaved, as one undo step. */
     draftSaved: {
       prepare: addStepId<{ cvId: string; cv: CvContent }>,
@@ -159,5 +164,6 @@ export const {
   fieldTyped,
   typingEnded,
   draftUndone,
+  savingChanged,
   draftSaved,
 } = draftSlice.actions;

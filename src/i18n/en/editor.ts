@@ -1,6 +1,7 @@
 export const editor = {
   save: 'Save',
   saved: 'Saved',
+  saving: 'saving',
   unsaved: 'unsaved changes',
   assistant: 'Assistant',
   template: 'Template',

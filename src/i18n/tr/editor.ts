@@ -3,6 +3,7 @@ import type { editor as english } from '../en/editor';
 export const editor: typeof english = {
   save: 'Kaydet',
   saved: 'Kaydedildi',
+  saving: 'kaydediliyor',
   unsaved: 'kaydedilmemiş değişiklikler var',
   assistant: 'Asistan',
   template: 'Şablon',

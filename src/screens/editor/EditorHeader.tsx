@@ -6,7 +6,12 @@ import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { selectCanUndo, selectDraftCv, selectHasUnsavedChanges } from '../../store/draftSelectors';
+import {
+  selectCanUndo,
+  selectDraftCv,
+  selectHasUnsavedChanges,
+  selectIsSaving,
+} from '../../store/draftSelectors';
 import { draftUndone } from '../../store/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -28,14 +33,16 @@ export function EditorHeader() {
   const saveDraft = useSaveDraft();
   const title = useAppSelector(state => selectDraftCv(state).title);
   const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
+  const isSaving = useAppSelector(selectIsSaving);
   const canUndo = useAppSelector(selectCanUndo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const status = t(isSaving ? 'editor.saving' : 'editor.unsaved');
 
   return (
     <View style={styles.row}>
       <BackButton />
       <Touchable
-        aria-label={hasUnsavedChanges ? `${title}, ${t('editor.unsaved')}` : title}
+        aria-label={hasUnsavedChanges ? `${title}, ${status}` : title}
         accessibilityHint={t('editor.details')}
         onPress={() => setIsSheetOpen(true)}
         style={styles.title}
@@ -61,7 +68,7 @@ export function EditorHeader() {
         <Button
           isCompact
           label={t('editor.save')}
-          isDisabled={!hasUnsavedChanges}
+          isDisabled={!hasUnsavedChanges || isSaving}
           onPress={saveDraft}
         />
       </View>
