@@ -2,7 +2,7 @@ import { createApp } from './app.js';
 import { APPLE_ENDPOINTS, createAppleProvider } from './auth/appleProvider.js';
 import { createGoogleProvider, GOOGLE_ENDPOINTS } from './auth/googleProvider.js';
 import { loadConfig } from './config.js';
-import { runWithConnection } from './db/connection.js';
+import { assertMigrationsApplied } from './db/migrations.js';
 import { createDependencies } from './dependencies.js';
 import { createModelClient } from './llm/modelClient.js';
 import { startServer } from './server.js';
@@ -10,7 +10,7 @@ import { reportStartupFailure } from './startupError.js';
 
 try {
   const config = loadConfig(process.env);
-  await runWithConnection(config.databaseUrl, client => client.query('select 1'));
+  await assertMigrationsApplied(config.databaseUrl);
   const dependencies = createDependencies(config, {
     identityProviders: {
       platform: createAppleProvider(config.apple, APPLE_ENDPOINTS),

@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const UNDEFINED_TABLE = '42P01';
 
 /** SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), and socket errors. */
 const UNAVAILABLE_CODE_PATTERN =
@@ -15,9 +16,17 @@ function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-export function isUniqueViolation(error: unknown): boolean {
+function hasSqlState(error: unknown, sqlState: string): boolean {
   const driverError = getDriverError(error);
-  return driverError instanceof pg.DatabaseError && driverError.code === UNIQUE_VIOLATION;
+  return driverError instanceof pg.DatabaseError && driverError.code === sqlState;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return hasSqlState(error, UNIQUE_VIOLATION);
+}
+
+export function isUndefinedTable(error: unknown): boolean {
+  return hasSqlState(error, UNDEFINED_TABLE);
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -4,7 +4,8 @@ import { readdir, readFile } from 'node:fs/promises';
 import supertest from 'supertest';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { findFreePort } from '../../dev/freePort.js';
-import { lockTable, waitUntilBlocked } from '../support/databaseProbes.js';
+import { applyMigrations } from '../../src/db/migrations.js';
+import { dropSchemas, lockTable, waitUntilBlocked } from '../support/databaseProbes.js';
 import { createEnvironment } from '../support/productionEnvironment.js';
 import { startRequest } from '../support/requests.js';
 import { useTestServer } from '../support/testServer.js';
@@ -48,6 +49,16 @@ it('exits with one line that names DATABASE_URL when PostgreSQL is unreachable',
 
   expect(await exitCode).toBe(1);
   expect(output.stderr).toMatch(/^(?!.*password).*DATABASE_URL\n$/);
+});
+
+it('exits with one line that names the migrate command when the database is not migrated', async () => {
+  await dropSchemas(server);
+  onTestFinished(() => applyMigrations(server.databaseUrl));
+
+  const { exitCode, output } = spawnServer();
+
+  expect(await exitCode).toBe(1);
+  expect(output.stderr).toMatch(/^.*npm run migrate.*\n$/);
 });
 
 it('has no fake store and no dev route', async () => {

@@ -22,6 +22,11 @@ export async function clearDatabase(server): Promise<void> {
   await server.query(`truncate ${(await listTables(server)).join(', ')}`);
 }
 
+/** Returns the database to its state before the first migration. */
+export async function dropSchemas(server): Promise<void> {
+  await server.query('drop schema if exists public, drizzle cascade; create schema public');
+}
+
 /** Makes `operation` on `table` raise an error until the test ends. */
 export async function injectFault(server, operation: string, table: string): Promise<void> {
   await server.query(`
