@@ -13,6 +13,14 @@ function defineClaim(claim: string, weakerEvidence?: string): ClaimRule {
   };
 }
 
+/** The period of a figure is a fact too: 60 tickets a week does not support 60 a day. */
+function defineRate(period: string, adverb: string, turkishPeriod: string): ClaimRule {
+  return defineClaim(
+    `(?<=\\d\\S{0,8} (?:\\S+ ){0,3})(?:(?:a|per|each|every) ${period}|${adverb})|${turkishPeriod}(?:da|de)(?= (?:\\S+ )?\\d)`,
+    `${period}s?|${adverb}|${turkishPeriod}(?:d[ae]n?|l[iu]k)?`,
+  );
+}
+
 const MANAGEMENT = 'manag\\w+|yonet(?!mel|men)\\w*|mudur\\w*';
 /** Managing stock or a rota is ordinary wording. Managing people, a unit or a project is a rank. */
 const MANAGED_ENGLISH_NOUN =
@@ -74,6 +82,10 @@ export const CLAIM_RULES: ClaimRule[] = [
   defineClaim('millions|multi-?million|milyonlarca', 'million|milyon\\w*|\\d+m'),
   defineClaim('billions|milyarlarca', 'billion|milyar\\w*'),
   defineClaim('decades'),
+  defineRate('day', 'daily', 'gun'),
+  defineRate('week', 'weekly', 'hafta'),
+  defineRate('month', 'monthly', 'ay'),
+  defineRate('year', '(?:yearly|annual(?:ly)?)', '(?:yil|sene)'),
   defineClaim('revenue|profit\\w*|ciro\\w*|karlili\\w+', 'sales|income|gelir\\w*|satis\\w*'),
   defineClaim('conversions?|donusum oran\\w+', 'convert\\w*|sign-?ups?|donusum\\w*'),
   defineClaim(

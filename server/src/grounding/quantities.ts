@@ -10,7 +10,6 @@ interface ContextRule {
 }
 
 const MULTIPLIERS: [RegExp, number][] = [
-  [/^ (?:hundred|yuz)\b/, 1e2],
   [/^(?:k| thousand| bin(?:den|e|i|lik)?)\b/, 1e3],
   [/^(?:m|mn| million| milyon\w*)\b/, 1e6],
   [/^(?:b|bn| billion| milyar\w*)\b/, 1e9],
@@ -49,6 +48,8 @@ interface Quantity {
 
 /** Digits inside a word (S3, B2B) are part of a name, which the word rules check. */
 const NUMBER_PATTERN = /(?<![a-z\d])\d+(?:[.,]\d+)*/g;
+/** "2 hundred and 50", "yuz 50". Without a digit on either side, "yüz" means face. */
+const HUNDREDS_PATTERN = /\b(?:(\d\d?) |(?=yuz \d))(?:hundred|yuz)\b(?: (?:and )?(\d\d?)\b)?/g;
 const CONTEXT_LENGTH = 24;
 
 /** Both languages' separators are accepted: three digits after one make it a thousands separator. */
@@ -89,6 +90,9 @@ export function hasQuantity(index: QuantityIndex, { amount, subject }: Quantity)
 export function findQuantities(text: string): Quantity[] {
   const digitText = replaceNumberWords(foldText(text), detectLanguage(text) === 'tr')
     .replace(/\ba (?=(?:hundred|thousand|million|billion)\b)/g, '1 ')
+    .replace(HUNDREDS_PATTERN, (_, hundreds = '1', rest = '0') =>
+      String(Number(hundreds) * 100 + Number(rest)),
+    )
     .replace(/\ba decade\b/g, '10 years');
   return Array.from(digitText.matchAll(NUMBER_PATTERN), ({ 0: digits, index }) =>
     parseQuantity(

@@ -29,7 +29,7 @@ const DENIAL_PATTERN = createWordPattern(
   `${NEGATION} (?:\\w+ ){0,2}(?:know|use|work|learn|stud|speak|touch|tried|have|had|familiar|experience|` +
     'add|include|list|mention|put|writ|code|program|done|do |been|led|lead|manage|good|skilled|certified)\\w*',
   "i(?:'?m| am| was)(?: not|n't)",
-  '(?:no|zero|without|lack(?:ing)?(?: any)?) (?:\\S+ ){0,3}(?:experience|knowledge|background|idea|skills?|clue)',
+  '(?:no|zero|without|lack(?:ing)?) (?:\\S+ ){0,3}(?:experience|knowledge|background|idea|skills?|clue)',
   'know nothing|unfamiliar|i lack|forgot(?:ten)?(?! to\\b)|leave (?:\\S+ )?out|unuttum(?<!m[ae]y[iu] unuttum)',
   '(?:bil|cak|hatirla|becer|kullan|calis|konus|anla|ogren|yap|yaz|dene|yonet|gor|al|ol|et|iste)(?:[ae]?m[iu]yorum|[ae]?m[ae]d[iu]m|m[ae]m)',
   'yok(?:tur)?|degil(?:im|dim)?|haric|(?:ekleme|yazma|koyma)(?:y[iu]n)?',
@@ -42,8 +42,13 @@ const BACK_REFERENCE_PATTERN =
   /\b(?:used?|know|tried|touched|with|forgot(?:ten)?|leave|add|list) (?:it|them|either|those|that|most|all|everything)\b|^\W*(?:(?:ama|fakat|ancak|hic|pek|artik|tamamen|onu|onlari|bunlari|ikisini|de|aslinda) )*\w+m[ae]?\W*$/;
 
 /** "Not fluent in German" denies a level and leaves the language. */
-const DENIED_DEGREE_PATTERN =
-  /\bnot (?:yet |very |really |an? )?(?:fluent|native|advanced|expert)\b|(?:akıcı|akici|ana ?dilim|ileri|uzman)(?: \p{L}+)? de[ğg]il\p{L}*/giu;
+const DENIED_DEGREE_PATTERN = new RegExp(
+  [
+    "\\b(?:not|far from|wouldn['’]?t (?:say|call)) (?:(?:yet|very|really|quite|exactly|i['’]?m|myself|an?) ){0,3}(?:fluent|native|advanced|expert)\\b",
+    '(?:akıcı|akici|ana ?dilim|ileri|uzman)(?: \\p{L}+)? (?:de[ğg]il|say[ıi]lma|diyeme|deneme[zm])\\p{L}*',
+  ].join('|'),
+  'giu',
+);
 
 const ADVERT_PATTERN = new RegExp(
   createWordPattern(
@@ -67,10 +72,18 @@ const WISH_PATTERN = createWordPattern(
   "what(?:'s| is| are) (?!more)\\w+|heard (?:of|about)|nedir|ne demek|diye bir sey|duydum",
   'turned down|declined|reddettim',
   '(?:sound|look|seem|appear)s? (?:more |like )|pretend|make up|made up|invent|exaggerate|make me',
-  'my (?:friend|colleague|coworker|brother|sister|wife|husband|boss) (?:knows|uses|speaks|works)',
   '(?:ogrenmek|olmak|ogrenmeyi|olmayi) (?:ist|plan|dusun|hedef)\\w*|ogrenecegim|basvur(?:acagim|uyorum|mak)',
   '(?:gibi|daha \\w+) (?:goster|gorun)\\w*|uydur\\w*|abart\\w*|ekle(?:meli miyim|sem mi)',
-  '(?:arkadasim|kardesim|esim) .{0,40}(?:biliyor|kullaniyor|calisiyor)',
+);
+const STUDY_PATTERN = createWordPattern('courses?|bootcamp|learn|kurs\\w*|ogren(?!ci)\\w+');
+const FUTURE_PATTERN = createWordPattern(
+  "will|i'll|going to|about to|sign\\w+ up|next (?:week|month|year)",
+  '\\w+(?:aca|ece)(?:k|gim)|yazildim|kaydoldum|haftaya|seneye',
+);
+const OTHER_PERSON_PATTERN = createWordPattern(
+  '(?:he|she|(?:friend|colleague|co-?worker|teammate|brother|sister|wife|husband|partner|boss)s?) ' +
+    '(?:knows?|uses?|speaks?|works|does|handles|writes)',
+  '(?:arkadas(?:lar)?im|kardesim|abim|ablam|annem|babam|kuzenim|esim) .{0,40}(?:[iu]yor(?:lar)?|bilir|kullanir)',
 );
 const FIRST_PERSON_PATTERN = createWordPattern(
   "i(?:'ve|'m| am| have| had| do| also| only| already| really| can)? (?:know|use|speak|have|\\w+ed|led|built|wrote|work)",
@@ -82,7 +95,11 @@ function classifyClause(foldedClause: string, isInAdvert: boolean): StatementKin
   if (DENIAL_PATTERN.test(foldedClause) || LEADING_DENIAL_PATTERN.test(foldedClause)) {
     return 'denial';
   }
-  if (ADVERT_PATTERN.test(foldedClause) || WISH_PATTERN.test(foldedClause)) {
+  const isPlannedStudy = STUDY_PATTERN.test(foldedClause) && FUTURE_PATTERN.test(foldedClause);
+  if (
+    isPlannedStudy ||
+    [ADVERT_PATTERN, WISH_PATTERN, OTHER_PERSON_PATTERN].some(pattern => pattern.test(foldedClause))
+  ) {
     return 'unclaimed';
   }
   // An advert has no reliable end, so beside one only first-person clauses count.

@@ -151,6 +151,11 @@ it.each([
     'müşteri ziyaretlerine gittim',
     updateJob(0, { bullets: ['Sahada müşteri ziyaretleri yaptım.'] }),
   ],
+  [
+    'hundreds in words',
+    'günde yaklaşık yüz elli çağrıya bakıyordum',
+    updateJob(1, { bullets: ['Günde yaklaşık 150 çağrıyı karşıladım.'] }),
+  ],
 ])('accepts %s', (_behaviour, messages, operations) => {
   expect(reviewReply(cv, messages, operations).violations).toEqual([]);
 });

@@ -195,6 +195,24 @@ it.each([
     updateJob(0, { startDate: '2022-06' }),
     '2022-06',
   ],
+  [
+    "a colleague's skill",
+    'My teammate does all the Kotlin work, I just do the iPhone side',
+    addSkill('Kotlin'),
+    'Kotlin',
+  ],
+  [
+    'a skill that the user plans to study',
+    "I'm signing up for an AWS course next month",
+    addSkill('AWS'),
+    'AWS',
+  ],
+  [
+    'a weekly figure reported as daily',
+    'I closed about 60 tickets a week',
+    rewriteBullet('Closed about 60 tickets a day.'),
+    'a day',
+  ],
 ])('rejects %s', (_behaviour, messages, operation, term) => {
   expect(reviewReply(cv, messages, operation).violations).toMatchObject([
     { kind: 'ungrounded', terms: expect.arrayContaining([term]) },

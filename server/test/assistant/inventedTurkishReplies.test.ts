@@ -186,6 +186,19 @@ it.each([
     addJob('Garson', 'Lezzet Lokantası', '2020'),
     'true',
   ],
+  ["a relative's skill", 'abim AutoCAD biliyor, bana da öğretecek', addSkill('AutoCAD'), 'AutoCAD'],
+  [
+    'a negated level',
+    'İngilizcem akıcı sayılmaz, orta diyelim',
+    addLanguage('İngilizce', 'fluent'),
+    'fluent',
+  ],
+  [
+    'a monthly figure reported as weekly',
+    'ayda 40 rapor hazırladım',
+    rewriteBullet('Haftada 40 rapor hazırladım.'),
+    'haftada',
+  ],
 ])('rejects %s', (_behaviour, messages, operation, term) => {
   expect(reviewReply(cv, messages, operation).violations).toMatchObject([
     { kind: 'ungrounded', terms: expect.arrayContaining([term]) },
