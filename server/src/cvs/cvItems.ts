@@ -23,12 +23,14 @@ const ITEM_TABLES = {
   links: linkItems,
 };
 
+type ItemTable = (typeof ITEM_TABLES)[ListSection];
+
 /** A subquery on `cvs` that yields the items of `section` as a JSON array, in display order. */
 export function selectItems<Section extends ListSection>(
   section: Section,
 ): SQL<CvContent[Section]> {
   const table = ITEM_TABLES[section];
-  const { cvId, order, ...fields } = getTableColumns<(typeof ITEM_TABLES)[ListSection]>(table);
+  const { cvId, order, ...fields } = getTableColumns<ItemTable>(table);
   const pairs = Object.entries(fields).map(([name, column]) => sql`${name}::text, ${column}`);
   const item = sql`json_build_object(${sql.join(pairs, sql`, `)})`;
   const query = sql`select json_agg(${item} order by ${order}) from ${table} where ${cvId} = ${cvs.id}`;
@@ -50,16 +52,25 @@ export async function deleteItems(transaction: Transaction, cvId: string): Promi
   );
 }
 
+/** Passes `rows` as one JSON parameter: with one per value, building the SQL dominates a save. */
+function selectRows(table: ItemTable, rows: ItemTable['$inferInsert'][]): SQL {
+  const columns = Object.entries(getTableColumns(table)).map(
+    ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
+  );
+  const rowType = sql.join(columns, sql`, `);
+  return sql`select * from json_to_recordset(${JSON.stringify(rows)}) as item(${rowType})`;
+}
+
 export async function insertItems(
   transaction: Transaction,
   cvId: string,
   content: CvContent,
 ): Promise<void> {
-  const inserts = LIST_SECTIONS.filter(section => content[section].length > 0).map(section =>
-    transaction
-      .insert(ITEM_TABLES[section])
-      .values(content[section].map((item, order) => ({ ...item, cvId, order }))),
-  );
+  const inserts = LIST_SECTIONS.filter(section => content[section].length > 0).map(section => {
+    const table = ITEM_TABLES[section];
+    const rows = content[section].map((item, order) => ({ ...item, cvId, order }));
+    return transaction.insert(table).select(selectRows(table, rows));
+  });
   if (inserts.length > 0) {
     await executeTogether(transaction, inserts);
   }
