@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { deriveKeys, type Keys } from './auth/crypto.js';
 import type { IdentityProviders } from './auth/identityProvider.js';
 import type { Config } from './config.js';
+import { prepareCvListQuery, type CvListQuery } from './cvs/cvQueries.js';
 import { createDatabase, type Database } from './db/database.js';
 import type { PurchaseVerifier } from './entitlements/purchaseVerifier.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
@@ -19,6 +20,7 @@ interface ExternalServices {
 export interface Dependencies extends ExternalServices {
   config: Config;
   clock: Clock;
+  cvListQuery: CvListQuery;
   database: Database;
   keys: Keys;
   logger: Logger;
@@ -36,6 +38,7 @@ export function createDependencies(
     ...services,
     config,
     clock: { now: () => new Date() },
+    cvListQuery: prepareCvListQuery(database),
     database,
     keys,
     logger,

@@ -1,5 +1,6 @@
 import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../db/database.js';
+import { selectRecord } from '../db/records.js';
 import {
   cvs,
   educationItems,
@@ -25,16 +26,14 @@ const ITEM_TABLES = {
 
 type ItemTable = (typeof ITEM_TABLES)[ListSection];
 
-/** A subquery on `cvs` that yields the items of `section` as a JSON array, in display order. */
-export function selectItems<Section extends ListSection>(
-  section: Section,
-): SQL<CvContent[Section]> {
+/** A subquery on `cvs` that yields the items of `section` as an array of records, in display order. */
+export function selectItems(section: ListSection): SQL {
   const table = ITEM_TABLES[section];
   const { cvId, order, ...fields } = getTableColumns<ItemTable>(table);
-  const pairs = Object.entries(fields).map(([name, column]) => sql`${name}::text, ${column}`);
-  const item = sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-  const query = sql`select json_agg(${item} order by ${order}) from ${table} where ${cvId} = ${cvs.id}`;
-  return sql`coalesce((${query}), '[]')`;
+  return sql`array(
+    select item from ${table}, lateral ${selectRecord(fields)} as item
+    where ${cvId} = ${cvs.id} order by ${order}
+  )`;
 }
 
 /** Runs all `statements` as the common table expressions of one statement, in one round trip. */

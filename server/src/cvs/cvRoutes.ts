@@ -21,9 +21,7 @@ const listCvsRoute = defineUserRoute({
   operationId: 'listCvs',
   summary: "List the user's CVs in full, most recently saved first",
   response: { status: 200, description: 'The CVs, without tombstones', schema: cvListSchema },
-  async handle({ userId }, { database }) {
-    return { cvs: await listCvs(database, userId) };
-  },
+  handle: ({ userId }, { cvListQuery }) => listCvs(cvListQuery, userId),
 });
 
 const saveCvRoute = defineUserRoute({

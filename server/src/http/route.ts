@@ -15,6 +15,11 @@ export interface AuthenticatedSession {
   sessionId: string;
 }
 
+/** A handler's result that is sent as it is. `text` must satisfy the route's response schema. */
+export class SerializedJson {
+  constructor(readonly text: string) {}
+}
+
 /** The part of a route that both validates requests and generates openapi.json. */
 interface RouteContract<Params, Query, Body, Result> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -53,7 +58,7 @@ interface RouteDefinition<Params, Query, Body, Result, Session = unknown> extend
   handle(
     input: RouteInput<Params, Query, Body> & Session,
     dependencies: Dependencies,
-  ): Promise<NoInfer<Result>>;
+  ): Promise<NoInfer<Result> | SerializedJson>;
 }
 
 export type Route =

@@ -7,7 +7,7 @@ import { JSON_BODY } from './bodyFormats.js';
 import { getFieldErrors } from './fieldErrors.js';
 import { ProblemError } from './problems.js';
 import { getClientNetwork } from './rateLimiter.js';
-import type { Route } from './route.js';
+import { SerializedJson, type Route } from './route.js';
 
 const MAX_FIELD_ERROR_COUNT = 50;
 
@@ -71,7 +71,8 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
         },
       );
       if (!response.headersSent) {
-        response.type(route.response.mediaType ?? JSON_BODY.mediaType).send(result);
+        const body = result instanceof SerializedJson ? result.text : result;
+        response.type(route.response.mediaType ?? JSON_BODY.mediaType).send(body);
       }
     });
   }

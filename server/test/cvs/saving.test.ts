@@ -81,6 +81,18 @@ describe('content', () => {
     expect(cv.experience[0].endMonth).toBeNull();
   });
 
+  it('lists updatedAt in UTC when the database has another time zone', async () => {
+    const databaseUrl = new URL(server.databaseUrl);
+    databaseUrl.searchParams.set('options', '-c timezone=Asia/Tokyo');
+    const instance = await server.startInstance({ config: { databaseUrl: databaseUrl.href } });
+    server.clock.set('2030-05-17T23:04:05.060Z');
+    const user = await instance.signIn();
+
+    await user.saveCv();
+
+    expect(await user.listCvs()).toMatchObject([{ updatedAt: '2030-05-17T23:04:05.060Z' }]);
+  });
+
   it('lists the most recently saved CV first', async () => {
     const { user } = await signInWithCv(createCv({ title: 'Older' }));
     server.clock.advance(1000);

@@ -71,6 +71,18 @@ it('recovers by itself after PostgreSQL restarts', async () => {
   expect((await user.saveCv()).status).toBe(200);
 });
 
+it('prepares the list statement again after PostgreSQL restarts', async () => {
+  const proxy = await startDatabaseProxy(1);
+  const user = await proxy.instance.signIn();
+  await user.listCvs();
+  proxy.stop();
+  await user.get('/cvs').expect(503);
+
+  await proxy.restart();
+
+  expect(await user.listCvs()).toEqual([]);
+});
+
 it('rolls back a save whose connection PostgreSQL terminates, and accepts the retry', async () => {
   const user = await server.signIn();
   const releaseLock = await lockTable(server, 'link_items');
