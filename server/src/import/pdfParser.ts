@@ -38,6 +38,11 @@ const SOURCE_PRELOADS = [
 const LOADER_ARGUMENTS =
   MODULE_EXTENSION === '.ts' ? SOURCE_PRELOADS.map(name => `--import=${name}`) : [];
 const CHILD_DIRECTORY = fileURLToPath(new URL('extraction', import.meta.url));
+/**
+ * Replaces the server's environment, which holds secrets. pdf.js imports @napi-rs/canvas, which
+ * would otherwise read every font on the host.
+ */
+const CHILD_ENVIRONMENT = { DISABLE_SYSTEM_FONTS_LOAD: '1' };
 
 export function createPdfParser(overrides: Partial<ParserLimits> = {}): PdfParser {
   const limits = { ...DEFAULT_LIMITS, ...overrides };
@@ -80,8 +85,8 @@ async function runParserProcess(
       `${maxResidentByteCount}`,
       `${timeoutMs}`,
     ],
-    // The environment holds secrets, and pdf.js's warnings can quote the document.
-    { cwd: CHILD_DIRECTORY, env: {}, stdio: ['pipe', 'pipe', 'ignore'], signal },
+    // stderr is ignored because pdf.js's warnings can quote the document.
+    { cwd: CHILD_DIRECTORY, env: CHILD_ENVIRONMENT, stdio: ['pipe', 'pipe', 'ignore'], signal },
   );
   // A child that is killed early closes the pipe; its exit status reports the cause.
   child.stdin.on('error', () => {}).end(file);
