@@ -31,6 +31,11 @@ module.exports = {
       ...sharedOptions,
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
+      // Time passes only while a test waits, so the machine's speed cannot change a result.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+      },
       resolver: '<rootDir>/__tests__/support/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/setup.js'],
       testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],

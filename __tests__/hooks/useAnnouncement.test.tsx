@@ -5,15 +5,9 @@ import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 
 const { announceForAccessibility, announceForAccessibilityWithOptions } = AccessibilityInfo;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.clearAllMocks();
-});
+beforeEach(() => jest.clearAllMocks());
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.useRealTimers();
-});
+afterEach(() => jest.restoreAllMocks());
 
 describe('useAnnouncement', () => {
   it('queues the message for VoiceOver', () => {

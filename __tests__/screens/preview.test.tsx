@@ -82,6 +82,7 @@ describe('Preview', () => {
     await pressButton('Preview');
     const nativeScreen = screen.UNSAFE_root.findAll(node => node.props.onWillAppear).at(-1);
     act(() => nativeScreen.props.onWillAppear());
+    await act(() => jest.advanceTimersByTimeAsync(0));
     (await heldWrite)();
     await waitForPreview();
     expect(getPdfViews()).toHaveLength(0);
@@ -96,7 +97,7 @@ describe('Preview', () => {
     await pressButton('Change template');
 
     await pressRadio('Classic');
-    await act(() => new Promise(resolve => setTimeout(resolve)));
+    await act(() => jest.advanceTimersByTimeAsync(0));
     await flushPendingWork();
 
     expect(listPdfPaths(phone)).toHaveLength(1);
