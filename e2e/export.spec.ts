@@ -143,8 +143,7 @@ test('a saved CV is previewed and shared after an offline launch', async ({
   await account.seedCv('twelve-jobs-en');
   await phone.signIn(account);
   await openCv(page, 'Main');
-  await phone.goOffline();
-  await phone.reopen();
+  await phone.reopenOffline();
   await openPreview(page, t);
 
   const { text } = await receivePdf(phone, 'Share PDF');

@@ -154,8 +154,7 @@ test.describe('a subscriber on Luxe', () => {
   });
 
   test('shares after an offline launch', async ({ page, phone, t }) => {
-    await phone.goOffline();
-    await phone.reopen();
+    await phone.reopenOffline();
     await openPreview(page, t);
 
     const { fileName } = await receivePdf(phone, 'Share PDF');

@@ -56,9 +56,8 @@ test('a signed-in user opens the app offline', async ({ page, phone, account }) 
   await account.seedCv({ title: 'Main' });
   await phone.signIn(account);
   await expect(getCvCard(page, 'Main')).toBeVisible();
-  await phone.goOffline();
 
-  await phone.reopen();
+  await phone.reopenOffline();
 
   await expect(getCvCard(page, 'Main')).toBeVisible();
 });

@@ -24,8 +24,7 @@ async function expireSessions(phone: Phone, account: Account) {
 
 test.describe('offline from a cold start', () => {
   test.beforeEach(async ({ page, phone, cv }) => {
-    await phone.goOffline();
-    await phone.reopen();
+    await phone.reopenOffline();
     await expect(getCvCard(page, cv.title)).toBeVisible();
   });
 

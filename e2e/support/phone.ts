@@ -3,6 +3,7 @@ import { expect, type FileChooser, type Page, type Route } from '@playwright/tes
 import type { FakeOptions } from '../../dev/browser/fakes/fakeOptions';
 import { fetchTestIdToken } from '../../server/dev/signInClient';
 import type { Account } from './account';
+import { readPhoneStorage } from './phoneStorage';
 import { createSamplePhoto } from './samplePhoto';
 import { getServerUrls } from './serverUrls';
 
@@ -29,6 +30,13 @@ export class Phone {
   /** Force-quits and relaunches: memory is lost, storage stays. */
   async reopen() {
     await this.page.reload();
+  }
+
+  /** The app shows a fetched list before it has stored it, so this waits for that write first. */
+  async reopenOffline() {
+    await expect.poll(() => readPhoneStorage(this.page)).toContain('isListComplete');
+    await this.goOffline();
+    await this.reopen();
   }
 
   /** Opens the app if necessary and signs in without the identity provider's page. */
