@@ -1,6 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 import { StartupError } from './startupError.js';
+import { SECOND_MS } from './time.js';
 
 const textSchema = z.string().min(1);
 const countSchema = z.coerce.number().int().positive();
@@ -23,7 +24,7 @@ const environmentSchema = databaseEnvironmentSchema
   .extend({
     DATABASE_POOL_SIZE: countSchema.default(10),
     HOST: textSchema.default('0.0.0.0'),
-    PORT: countSchema.max(65_535).default(4000),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     PUBLIC_BASE_URL: httpUrlSchema.transform(url => url.replace(/\/$/, '')),
     SECRET_KEY: z.string().min(32),
     TRUST_PROXY: z.coerce.number().int().min(0).default(0),
@@ -76,6 +77,11 @@ export function loadConfig(environment: NodeJS.ProcessEnv) {
   return {
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,
+    databaseTimeouts: {
+      /** Includes the wait for a free connection of the pool. */
+      connectionMs: 5 * SECOND_MS,
+      statementMs: 10 * SECOND_MS,
+    },
     host: values.HOST,
     port: values.PORT,
     publicBaseUrl: values.PUBLIC_BASE_URL,

@@ -6,6 +6,7 @@ import { prepareCvListQuery, type CvListQuery } from './cvs/cvQueries.js';
 import { createDatabase, type Database } from './db/database.js';
 import type { PurchaseVerifier } from './entitlements/purchaseVerifier.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
+import { createPdfParser, type PdfParser } from './import/pdfParser.js';
 import type { ModelClient } from './llm/modelClient.js';
 import { createLogger } from './logger.js';
 import type { Clock } from './time.js';
@@ -24,6 +25,7 @@ export interface Dependencies extends ExternalServices {
   database: Database;
   keys: Keys;
   logger: Logger;
+  pdfParser: PdfParser;
   rateLimiter: RateLimiter;
 }
 
@@ -42,6 +44,7 @@ export function createDependencies(
     database,
     keys,
     logger,
+    pdfParser: createPdfParser(),
     rateLimiter: createRateLimiter(database.$client, config.rateLimits, keys.rateLimit),
   };
 }

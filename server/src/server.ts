@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import type { Dependencies } from './dependencies.js';
 import { startMaintenance } from './maintenance.js';
 import { StartupError } from './startupError.js';
@@ -35,5 +36,6 @@ export async function startServer(app: RequestListener, dependencies: Dependenci
     await Promise.all([drainServer(server), stopMaintenance()]);
     await database.$client.end();
   });
-  logger.info({ host: config.host, port: config.port }, 'Server listening');
+  const { port } = server.address() as AddressInfo;
+  logger.info({ host: config.host, port }, 'Server listening');
 }

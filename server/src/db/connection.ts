@@ -1,6 +1,9 @@
 import pg from 'pg';
 import { StartupError } from '../startupError.js';
-import { CONNECTION_TIMEOUT_MS } from './database.js';
+import { SECOND_MS } from '../time.js';
+
+/** Longer than the pool's, because no request is waiting. */
+const CONNECTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Runs `run` on a connection of its own, outside the pool and its statement timeout. */
 export async function runWithConnection<Result>(

@@ -5,10 +5,8 @@ import type { Config } from '../config.js';
 import { SECOND_MS } from '../time.js';
 import { isDatabaseUnavailable } from './databaseErrors.js';
 
-export const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
-const STATEMENT_TIMEOUT_MS = 10 * SECOND_MS;
-/** Enforced by the client, for a host that vanishes without closing its connections. */
-const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 2 * SECOND_MS;
+/** The client waits this much longer, for a host that vanishes without closing its connections. */
+const RESPONSE_GRACE_PERIOD_MS = 2 * SECOND_MS;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -16,14 +14,15 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 export function createDatabase(config: Config, logger: Logger): Database {
+  const { connectionMs, statementMs } = config.databaseTimeouts;
   const pool = new pg.Pool({
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     keepAlive: true,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
-    query_timeout: RESPONSE_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    connectionTimeoutMillis: connectionMs,
+    statement_timeout: statementMs,
+    query_timeout: statementMs + RESPONSE_GRACE_PERIOD_MS,
+    idle_in_transaction_session_timeout: statementMs,
   });
 
   function logConnectionError(error: Error): void {

@@ -4,14 +4,10 @@ import { runInWorker } from '../workers/workerPool.js';
 import { createImportOperations } from './importOperations.js';
 import { createImportMessages } from './importPrompt.js';
 import { extractedCvSchema, importRequestSchema, importResultSchema } from './importSchemas.js';
-import { createPdfParser } from './pdfParser.js';
 import { UPLOAD_FORMAT } from './uploadFormat.js';
 
 /** Shorter than the app's 120 s, so that the app receives the refunded failure. */
 const TIMEOUT_MS = 100_000;
-
-/** One for the process, because its queue bounds the number of child processes. */
-const pdfParser = createPdfParser();
 
 export const importRoute = defineUserRoute({
   method: 'post',
@@ -43,7 +39,7 @@ export const importRoute = defineUserRoute({
       dependencies,
       { userId, feature: 'import', timeoutMs: TIMEOUT_MS, response },
       async (model, signal) => {
-        const pdfText = await pdfParser.parsePdf(body.file, signal);
+        const pdfText = await dependencies.pdfParser.parsePdf(body.file, signal);
         const extracted = await model.generateJson({
           schemaName: 'cv_import',
           schema: extractedCvSchema,

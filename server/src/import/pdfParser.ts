@@ -7,7 +7,7 @@ import pLimit from 'p-limit';
 import { ProblemError } from '../http/problems.js';
 import type { ExtractionResult } from './extraction/types.js';
 
-interface PdfParser {
+export interface PdfParser {
   /**
    * Resolves to the text in reading order, or rejects with the `ProblemError` of the refusal.
    * `signal` ends the wait for a process, or the process, with import_busy.

@@ -80,6 +80,8 @@ describe('what is removed', () => {
   });
 
   it('keeps only a random id and a date', async () => {
+    // rate-limiter-flexible dates its rows by the system clock.
+    server.clock.set(new Date());
     const { user } = await createFilledAccount(server, 'deleted-user');
     const deletedAt = server.clock.now();
 

@@ -3,6 +3,7 @@ import { createFullCv } from '../support/cvFixtures.js';
 import { injectFault } from '../support/databaseProbes.js';
 import { createFilledAccount } from '../support/filledAccount.js';
 import { useTestServer } from '../support/testServer.js';
+import { POLL_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 
@@ -12,7 +13,7 @@ it("has one JSON line per request, under the response's request id", async () =>
   const requestId = response.headers['x-request-id'];
   const line = await vi.waitUntil(
     () => server.logLines.find(text => text.includes(requestId)),
-    30_000,
+    POLL_OPTIONS,
   );
   expect(JSON.parse(line)).toMatchObject({ method: 'GET', route: '/health', status: 200 });
 });

@@ -7,6 +7,7 @@ import { groundExtraction } from '../../src/import/groundExtraction.js';
 import { createImportMessages } from '../../src/import/importPrompt.js';
 import { createExtraction } from './support/extraction.js';
 
+const NOW = new Date('2026-06-15T12:00:00Z');
 const SAMPLE_PDF_URL = new URL('../../../dev/samplePdf/sample-cv.pdf', import.meta.url);
 
 function getReply(pdfText) {
@@ -20,7 +21,7 @@ describe('the fake model', () => {
 
     const reply = getReply(text);
 
-    expect(groundExtraction(reply, text, new Date())).toEqual({
+    expect(groundExtraction(reply, text, NOW)).toEqual({
       cv: SAMPLE_EXTRACTION,
       droppedValueCount: 0,
     });

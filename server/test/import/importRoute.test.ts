@@ -3,6 +3,7 @@ import { createModelClient } from '../../src/llm/modelClient.js';
 import { LIMITS } from '../../src/limits.js';
 import { startScriptedModel } from '../support/scriptedModel.js';
 import { useTestServer } from '../support/testServer.js';
+import { POLL_OPTIONS } from '../support/timeouts.js';
 import { createExtraction, createJob } from './support/extraction.js';
 import {
   createInflatingPdf,
@@ -151,10 +152,10 @@ describe('the allowance', () => {
     model.enqueue({ failure: 'stall' });
     const request = postImport(CV_PDF);
     request.end(() => {});
-    await vi.waitUntil(() => model.requests.length === 1, { timeout: 30_000 });
+    await vi.waitUntil(() => model.requests.length === 1, POLL_OPTIONS);
 
     request.abort();
 
-    await expect.poll(getImportCount, { timeout: 30_000 }).toBe(0);
+    await expect.poll(getImportCount, POLL_OPTIONS).toBe(0);
   });
 });

@@ -6,15 +6,24 @@ import { createFullCv } from '../support/cvFixtures.js';
 import { lockTable, waitUntilBlocked } from '../support/databaseProbes.js';
 import { expectProblem, runConcurrently, startRequest } from '../support/requests.js';
 import { useTestServer } from '../support/testServer.js';
+import { UNREACHED_TIMEOUT_MS } from '../support/timeouts.js';
 
 const server = useTestServer();
 
-/** A TCP proxy to PostgreSQL. Stopping it drops every connection and refuses new ones. */
+/**
+ * A TCP proxy to PostgreSQL. Stopping it drops every connection and resets new ones. It keeps
+ * listening, because another process could take a released port.
+ */
 async function startDatabaseProxy(databasePoolSize = 3) {
   const target = new URL(server.databaseUrl);
   const sockets = new Set<Socket>();
   const interception = { pattern: null as RegExp | null, handle: (_client: Socket) => {} };
+  let isStopped = false;
   const tcpServer = createServer(client => {
+    if (isStopped) {
+      client.resetAndDestroy();
+      return;
+    }
     const upstream = connect(Number(target.port || 5432), target.hostname);
     for (const socket of [client, upstream]) {
       sockets.add(socket);
@@ -33,10 +42,17 @@ async function startDatabaseProxy(databasePoolSize = 3) {
   const { port } = tcpServer.address();
 
   function stop(): void {
-    tcpServer.close();
+    isStopped = true;
     sockets.forEach(socket => socket.destroy());
   }
-  onTestFinished(stop);
+  onTestFinished(() => {
+    stop();
+    tcpServer.close();
+  });
+
+  function restart(): void {
+    isStopped = false;
+  }
 
   /** Withholds PostgreSQL's answers on each connection that sends `pattern`, and calls `handle`. */
   function intercept(pattern: RegExp | null, handle = interception.handle): void {
@@ -45,7 +61,6 @@ async function startDatabaseProxy(databasePoolSize = 3) {
 
   const databaseUrl = Object.assign(new URL(target), { host: `127.0.0.1:${port}` }).href;
   const instance = await server.startInstance({ config: { databaseUrl, databasePoolSize } });
-  const restart = () => once(tcpServer.listen(port, '127.0.0.1'), 'listening');
   return { instance, intercept, stop, restart };
 }
 
@@ -66,7 +81,7 @@ it('recovers by itself after PostgreSQL restarts', async () => {
   proxy.stop();
   await runConcurrently(5, () => user.saveCv());
 
-  await proxy.restart();
+  proxy.restart();
 
   expect((await user.saveCv()).status).toBe(200);
 });
@@ -78,7 +93,7 @@ it('prepares the list statement again after PostgreSQL restarts', async () => {
   proxy.stop();
   await user.get('/cvs').expect(503);
 
-  await proxy.restart();
+  proxy.restart();
 
   expect(await user.listCvs()).toEqual([]);
 });
@@ -121,7 +136,8 @@ describe.each([
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     const save = startRequest(user.saveCv());
     await stall;
-    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+    // In a transaction, the rollback times out after the statement does.
+    await vi.advanceTimersByTimeAsync(2 * UNREACHED_TIMEOUT_MS + MINUTE_MS);
     vi.useRealTimers();
     proxy.intercept(null);
     return { user, response: await save };

@@ -1,15 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdir, readFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import supertest from 'supertest';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { findFreePort } from '../../dev/freePort.js';
 import { applyMigrations } from '../../src/db/migrations.js';
 import { dropSchemas, lockTable, waitUntilBlocked } from '../support/databaseProbes.js';
 import { createEnvironment } from '../support/productionEnvironment.js';
 import { startRequest } from '../support/requests.js';
 import { useTestServer } from '../support/testServer.js';
 import { createTestUser } from '../support/testUser.js';
+import { POLL_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 
@@ -18,6 +19,7 @@ function spawnServer(overrides = {}) {
     env: createEnvironment({
       DATABASE_URL: server.databaseUrl,
       SECRET_KEY: server.dependencies.config.secretKey,
+      PORT: '0',
       ...overrides,
     }),
   });
@@ -29,21 +31,26 @@ function spawnServer(overrides = {}) {
     child,
     output,
     exitCode: once(child, 'close').then(([exitCode]) => exitCode),
-    waitForLog: (text: string) => vi.waitUntil(() => output.stdout.includes(text), 50_000),
+    waitForLog: (text: string) => vi.waitUntil(() => output.stdout.includes(text), POLL_OPTIONS),
   };
 }
 
 async function startProductionServer() {
-  const port = await findFreePort();
-  const serverProcess = spawnServer({ PORT: String(port) });
+  const serverProcess = spawnServer();
   await serverProcess.waitForLog('Server listening');
+  const [, port] = /"port":(\d+)/.exec(serverProcess.output.stdout);
   const baseUrl = `http://127.0.0.1:${port}`;
+  // The child process checks the token against the system clock.
+  server.clock.set(new Date());
   const user = await server.signIn();
   return { ...serverProcess, baseUrl, user: createTestUser(baseUrl, user, user.subject) };
 }
 
 it('exits with one line that names DATABASE_URL when PostgreSQL is unreachable', async () => {
-  const databaseUrl = `postgres://sayfa:password@127.0.0.1:${await findFreePort()}/sayfa`;
+  const listener = createServer(socket => socket.resetAndDestroy());
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void listener.close());
+  const databaseUrl = `postgres://sayfa:password@127.0.0.1:${listener.address().port}/sayfa`;
 
   const { exitCode, output } = spawnServer({ DATABASE_URL: databaseUrl });
 

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { onTestFinished, vi } from 'vitest';
+import { POLL_OPTIONS } from './timeouts.js';
 
 export async function listTables(server): Promise<string[]> {
   const rows = await server.query(
@@ -46,15 +47,12 @@ export async function lockTable(server, table: string): Promise<() => Promise<vo
 }
 
 export function waitUntilBlocked(server, connectionCount: number) {
-  return vi.waitUntil(
-    async () => {
-      const rows = await server.query(
-        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-      );
-      return rows.length >= connectionCount;
-    },
-    { timeout: 30_000 },
-  );
+  return vi.waitUntil(async () => {
+    const rows = await server.query(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+    return rows.length >= connectionCount;
+  }, POLL_OPTIONS);
 }
 
 export async function countStatements(run: () => Promise<unknown>): Promise<number> {

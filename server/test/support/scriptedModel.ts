@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import express from 'express';
 import { createFakeModelRouter } from '../../dev/model/fakeModelRouter.js';
 
@@ -10,8 +11,9 @@ export async function startScriptedModel() {
     requests.push(request);
     return replies.shift() ?? { failure: 'upstream' };
   });
-  const server = express().use(router).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  // An idle timeout can close a connection just as the model client reuses it.
+  const server = createServer({ keepAliveTimeout: 0 }, express().use(router));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
     baseUrl: `http://127.0.0.1:${server.address().port}`,

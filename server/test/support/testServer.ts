@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import express from 'express';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { createTemporaryDatabaseUrl, dropDatabase, prepareDatabase } from '../../dev/databases.js';
 import { loadDevConfig } from '../../dev/devConfig.js';
 import { createFakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
@@ -11,14 +11,19 @@ import { createApp } from '../../src/app.js';
 import type { Config } from '../../src/config.js';
 import { runWithConnection } from '../../src/db/connection.js';
 import { createDependencies, type Dependencies } from '../../src/dependencies.js';
+import { createPdfParser } from '../../src/import/pdfParser.js';
 import { createLogger } from '../../src/logger.js';
 import { signInTestUser, type SignInOptions } from './testUser.js';
+import { UNREACHED_TIMEOUT_MS } from './timeouts.js';
 
 /** `config` is merged into the development configuration. */
 type Overrides = Partial<Omit<Dependencies, 'config'>> & { config?: Partial<Config> };
 
+/** The server's time at the start of each test. */
+const START_TIME = new Date('2026-10-15T12:00:00Z');
+
 function createFakeClock() {
-  let time = Date.now();
+  let time = START_TIME.getTime();
   return {
     now: () => new Date(time),
     set: (date: Date | string) => void (time = new Date(date).getTime()),
@@ -31,16 +36,20 @@ export function useTestServer(createOverrides: () => Overrides | Promise<Overrid
   const databaseUrl = createTemporaryDatabaseUrl();
   const clock = createFakeClock();
   const logLines: string[] = [];
-  const stopFunctions: (() => Promise<void>)[] = [];
+  let stopFirstInstance: (() => Promise<void>) | undefined;
   let sharedConfig: Config;
   let identity: Awaited<ReturnType<typeof createFakeIdentity>>;
 
   /** All instances share the first one's public address and keys, as behind a load balancer. */
-  async function startInstance({ config, ...overrides }: Overrides = {}) {
-    const httpServer = createServer();
+  async function createInstance({ config, ...overrides }: Overrides) {
+    // An idle timeout can close a connection just as `fetch` reuses it.
+    const httpServer = createServer({ keepAliveTimeout: 0 });
     await once(httpServer.listen(0, '127.0.0.1'), 'listening');
     const baseUrl = `http://127.0.0.1:${httpServer.address().port}`;
-    sharedConfig ??= loadDevConfig({ DATABASE_URL: databaseUrl, PUBLIC_BASE_URL: baseUrl });
+    sharedConfig ??= {
+      ...loadDevConfig({ DATABASE_URL: databaseUrl, PUBLIC_BASE_URL: baseUrl }),
+      databaseTimeouts: { connectionMs: UNREACHED_TIMEOUT_MS, statementMs: UNREACHED_TIMEOUT_MS },
+    };
     identity ??= await createFakeIdentity(sharedConfig);
 
     const services = {
@@ -52,15 +61,16 @@ export function useTestServer(createOverrides: () => Overrides | Promise<Overrid
     const dependencies = {
       ...createDependencies({ ...sharedConfig, ...config }, services, logger),
       clock,
+      pdfParser: createPdfParser({ timeoutMs: UNREACHED_TIMEOUT_MS }),
       ...overrides,
     };
     httpServer.on('request', express().use(identity.router).use(createApp(dependencies)));
-    stopFunctions.push(async () => {
+
+    async function stop(): Promise<void> {
       httpServer.close().closeAllConnections();
       await dependencies.database.$client.end();
-    });
-
-    return {
+    }
+    const instance = {
       baseUrl,
       dependencies,
       identity,
@@ -68,6 +78,14 @@ export function useTestServer(createOverrides: () => Overrides | Promise<Overrid
       api: supertest(baseUrl),
       signIn: (options?: SignInOptions) => signInTestUser(baseUrl, options),
     };
+    return { instance, stop };
+  }
+
+  /** Starts another instance until the test ends, so that pools do not add up to `max_connections`. */
+  async function startInstance(overrides: Overrides = {}) {
+    const { instance, stop } = await createInstance(overrides);
+    onTestFinished(stop);
+    return instance;
   }
 
   async function query(text: string, values: unknown[] = []) {
@@ -78,14 +96,16 @@ export function useTestServer(createOverrides: () => Overrides | Promise<Overrid
 
   beforeAll(async () => {
     await prepareDatabase(databaseUrl);
-    Object.assign(server, await startInstance(await createOverrides()));
+    const { instance, stop } = await createInstance(await createOverrides());
+    Object.assign(server, instance);
+    stopFirstInstance = stop;
   });
   beforeEach(() => {
-    clock.set(new Date());
+    clock.set(START_TIME);
     logLines.length = 0;
   });
   afterAll(async () => {
-    await Promise.all(stopFunctions.map(stop => stop()));
+    await stopFirstInstance?.();
     await dropDatabase(databaseUrl);
   });
 
