@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../db/database.js';
 import { selectRecord } from '../db/records.js';
 import {
@@ -53,7 +53,7 @@ export async function deleteItems(transaction: Transaction, cvId: string): Promi
 
 /** Passes `rows` as one JSON parameter: with one per value, building the SQL dominates a save. */
 function selectRows(table: ItemTable, rows: ItemTable['$inferInsert'][]): SQL {
-  const columns = Object.entries(getTableColumns(table)).map(
+  const columns = Object.entries<Column>(getTableColumns(table)).map(
     ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
   );
   const rowType = sql.join(columns, sql`, `);
