@@ -1,12 +1,13 @@
 import { findDates, hasJobEnd, hasOpenEndDate } from '../grounding/dates.js';
 import { isValueGrounded } from '../grounding/fieldRules.js';
 import { findLevels } from '../grounding/levels.js';
-import { hasName, hasWord } from '../grounding/names.js';
+import { findTextsWithName, hasWord } from '../grounding/names.js';
 import { createSourceIndex } from '../grounding/sourceIndex.js';
 import { foldText } from '../grounding/text.js';
 import { tokenizeText } from '../grounding/tokens.js';
 import { indexWords } from '../grounding/wordIndex.js';
 import type { Evidence } from './evidence.js';
+import { memoize } from '../grounding/memoize.js';
 
 const LANGUAGE_SEPARATOR_PATTERN = /[,.;\n]|\s(?:and|but|ve|ama)\s/;
 const LEVEL_TOPIC_PATTERN =
@@ -25,12 +26,6 @@ const SUPERIOR_TITLE_PATTERN = new RegExp(
   'g',
 );
 
-function findSegmentsNaming(name: string, texts: string[], separatorPattern: RegExp): string[] {
-  return texts
-    .flatMap(text => text.split(separatorPattern))
-    .filter(segment => hasName(indexWords([segment]), name));
-}
-
 /** A clause can give the level of a language named elsewhere: "both fluent", or a short answer. */
 function isAboutLevel(segment: string): boolean {
   return (
@@ -39,22 +34,43 @@ function isAboutLevel(segment: string): boolean {
   );
 }
 
+const parseLanguageSegments = memoize(({ factTexts }: Evidence) => {
+  const segments = [...new Set(factTexts.flatMap(text => text.split(LANGUAGE_SEPARATOR_PATTERN)))];
+  return {
+    words: indexWords(segments),
+    levelsBySegment: segments.map(findLevels),
+    generalLevels: segments.filter(isAboutLevel).flatMap(findLevels),
+  };
+});
+
+const parseMessageDates = memoize(({ factTexts, now }: Evidence) =>
+  factTexts.map(text => ({
+    text,
+    dates: findDates(text, now),
+    isAboutEndedJob: hasJobEnd(text) && !hasOpenEndDate(text),
+  })),
+);
+
+const indexSentences = memoize(({ text }: { text: string }) => {
+  const sentences = text.split(SENTENCE_SEPARATOR_PATTERN);
+  return { sentences, words: indexWords(sentences) };
+});
+
+const indexFactsWithoutSuperiors = memoize(({ facts, factTexts, now }: Evidence) => {
+  if (facts.foldedText.search(SUPERIOR_TITLE_PATTERN) === -1) {
+    return facts;
+  }
+  const ownTexts = factTexts.map(text => foldText(text).replace(SUPERIOR_TITLE_PATTERN, ' '));
+  return createSourceIndex(ownTexts, now);
+});
+
 /** In "fluent English and basic German" each level belongs to the language beside it. */
-export function isLevelOfLanguage(
-  level: string,
-  language: string,
-  { factTexts }: Evidence,
-): boolean {
-  const adjacentLevels = findSegmentsNaming(
-    language,
-    factTexts,
-    LANGUAGE_SEPARATOR_PATTERN,
-  ).flatMap(findLevels);
-  const otherLevels = factTexts
-    .flatMap(text => text.split(LANGUAGE_SEPARATOR_PATTERN))
-    .filter(isAboutLevel)
-    .flatMap(findLevels);
-  return new Set<string>(adjacentLevels.length > 0 ? adjacentLevels : otherLevels).has(level);
+export function isLevelOfLanguage(level: string, language: string, evidence: Evidence): boolean {
+  const { words, levelsBySegment, generalLevels } = parseLanguageSegments(evidence);
+  const adjacentLevels = [...findTextsWithName(words, language)].flatMap(
+    index => levelsBySegment[index] ?? [],
+  );
+  return new Set<string>(adjacentLevels.length > 0 ? adjacentLevels : generalLevels).has(level);
 }
 
 /** "June, not May" corrects the month of `previousDate` and "2021, not 2022" its year. */
@@ -78,14 +94,20 @@ export function isDateCorrectionStated(
 export function isDateOfAnotherItem(
   date: string,
   organization: string,
-  { factTexts, now }: Evidence,
+  evidence: Evidence,
 ): boolean {
   const hasDate = (dates: string[]) => dates.some(other => other.startsWith(date));
-  const message = factTexts.findLast(text => hasDate(findDates(text, now))) ?? '';
-  const ownText = findSegmentsNaming(organization, [message], SENTENCE_SEPARATOR_PATTERN).join(
-    '\n',
-  );
-  const ownDates = findDates(ownText, now);
+  const message = parseMessageDates(evidence).findLast(({ dates }) => hasDate(dates));
+  if (message === undefined) {
+    return false;
+  }
+  const { sentences, words } = indexSentences(message);
+  const ownIndexes = findTextsWithName(words, organization);
+  if (ownIndexes.size === sentences.length) {
+    return false;
+  }
+  const ownText = sentences.filter((_, index) => ownIndexes.has(index)).join('\n');
+  const ownDates = findDates(ownText, evidence.now);
   return ownDates.length >= 2 && !hasDate(ownDates);
 }
 
@@ -101,20 +123,18 @@ export function isRoleExtensionStated(
 }
 
 /** True when the messages name `role` only as that of the person whom the user assists. */
-export function isRoleOfSuperior(role: string, { factTexts, facts, now }: Evidence): boolean {
-  if (SUBORDINATE_PATTERN.test(foldText(role)) || !isValueGrounded('role', role, facts)) {
-    return false;
-  }
-  const ownTexts = factTexts.map(text => foldText(text).replace(SUPERIOR_TITLE_PATTERN, ' '));
-  return !isValueGrounded('role', role, createSourceIndex(ownTexts, now));
+export function isRoleOfSuperior(role: string, evidence: Evidence): boolean {
+  return (
+    !SUBORDINATE_PATTERN.test(foldText(role)) &&
+    isValueGrounded('role', role, evidence.facts) &&
+    !isValueGrounded('role', role, indexFactsWithoutSuperiors(evidence))
+  );
 }
 
 /** A new job without an end is current, unless a message ends it at a date after `startDate`. */
-export function isCurrentJobStated(startDate: string, { factTexts, now }: Evidence): boolean {
-  return !factTexts.some(text => {
-    const hasLaterDate = findDates(text, now).some(
-      date => date > startDate && !date.startsWith(startDate),
-    );
-    return hasLaterDate && hasJobEnd(text) && !hasOpenEndDate(text);
-  });
+export function isCurrentJobStated(startDate: string, evidence: Evidence): boolean {
+  return !parseMessageDates(evidence).some(
+    ({ dates, isAboutEndedJob }) =>
+      isAboutEndedJob && dates.some(date => date > startDate && !date.startsWith(startDate)),
+  );
 }

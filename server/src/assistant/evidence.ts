@@ -1,9 +1,10 @@
-import { hasName } from '../grounding/names.js';
+import { detectLanguage } from '../grounding/language.js';
+import { findTextsWithName, hasName } from '../grounding/names.js';
 import { createSourceIndex, type SourceIndex } from '../grounding/sourceIndex.js';
 import { splitStatements, type Statement } from '../grounding/statements.js';
 import { createWordPattern, foldText } from '../grounding/text.js';
 import { tokenizeText } from '../grounding/tokens.js';
-import { indexWords } from '../grounding/wordIndex.js';
+import type { Language } from '../http/commonSchemas.js';
 import { toModelItem, type ItemFields } from '../operations/modelItems.js';
 import type { AssistantCv, AssistantMessage, AssistantRequest } from './assistantSchemas.js';
 import { listItems, type ListedItem } from './modelInput.js';
@@ -11,6 +12,9 @@ import { listItems, type ListedItem } from './modelInput.js';
 /** What the user has told the assistant. The model's own earlier text is never part of it. */
 export interface Evidence {
   now: Date;
+  cvLanguage: Language;
+  /** The language of the summary before the turn, which can differ from the CV's setting. */
+  summaryLanguage: Language;
   /** The messages since the last applied turn, reduced to what the user says of themselves. */
   factTexts: string[];
   facts: SourceIndex;
@@ -89,6 +93,22 @@ function isItemMentioned({ values }: ListedItem, source: SourceIndex): boolean {
   return typeof name === 'string' && hasName(source, name);
 }
 
+function createDenialCheck(statements: Statement[], now: Date): Evidence['isDenied'] {
+  const ownStatements = statements.filter(({ kind }) => kind !== 'unclaimed');
+  const source = createSourceIndex(
+    ownStatements.map(({ text }) => text),
+    now,
+  );
+  const isDeniedByName = new Map<string, boolean>();
+  return name => {
+    const isDenied =
+      isDeniedByName.get(name) ??
+      ownStatements[Math.max(...findTextsWithName(source, name, 1))]?.kind === 'denial';
+    isDeniedByName.set(name, isDenied);
+    return isDenied;
+  };
+}
+
 export function collectEvidence({ cv, messages }: AssistantRequest, now: Date): Evidence {
   const statementLists = messages.map(getStatements);
   const exchange = statementLists.slice(messages.findLastIndex(message => message.isApplied) + 1);
@@ -104,13 +124,10 @@ export function collectEvidence({ cv, messages }: AssistantRequest, now: Date): 
     getExperienceDuration(cv, now),
   ];
 
-  const ownStatements = statementLists
-    .flat()
-    .filter(({ kind }) => kind !== 'unclaimed')
-    .map(({ kind, text }) => ({ kind, words: indexWords([text]) }));
-
   return {
     now,
+    cvLanguage: cv.language,
+    summaryLanguage: detectLanguage(cv.summary ?? '') ?? cv.language,
     factTexts,
     facts,
     factsAndDenials: createSourceIndex(
@@ -122,7 +139,6 @@ export function collectEvidence({ cv, messages }: AssistantRequest, now: Date): 
       mentionedItems.flatMap(item => getItemTexts(item.values)),
       now,
     ),
-    isDenied: name =>
-      ownStatements.findLast(({ words }) => hasName(words, name, 1))?.kind === 'denial',
+    isDenied: createDenialCheck(statementLists.flat(), now),
   };
 }

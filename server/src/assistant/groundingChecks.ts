@@ -3,7 +3,7 @@ import { isGroundedField, isValueGrounded, type GroundedField } from '../groundi
 import { findUnsupportedTerms } from '../grounding/prose.js';
 import { createSourceIndex, type SourceIndex } from '../grounding/sourceIndex.js';
 import { restoreSourceSpelling } from '../grounding/typos.js';
-import { toModelItem, type ItemFields } from '../operations/modelItems.js';
+import { toModelItem, type FieldValue, type ItemFields } from '../operations/modelItems.js';
 import type { TextField } from '../operations/operationSchema.js';
 import {
   isCurrentJobStated,
@@ -13,8 +13,8 @@ import {
   isRoleExtensionStated,
   isRoleOfSuperior,
 } from './attribution.js';
-import { findUngroundedBulletTerms } from './bulletChecks.js';
 import { getItemTexts, type Evidence } from './evidence.js';
+import { findUngroundedBulletTerms, findUngroundedSummaryTerms } from './proseChecks.js';
 import type { Violation } from './violation.js';
 
 interface ItemChange {
@@ -69,23 +69,26 @@ function isFactGrounded(
   return isGroundedInAny(field, value, [facts, ownItem, isAnywhereInCv ? cv : mentionedItems]);
 }
 
+function toTexts(value: FieldValue | undefined): string[] {
+  return [value].flat().filter(text => typeof text === 'string');
+}
+
 function findUngroundedTerms(
   field: GroundedField,
   change: ItemChange,
   evidence: Evidence,
 ): string[] {
-  const { before, after, ownItem } = change;
+  const { before, after } = change;
   const [value, previousValue] = [after[field], before[field]];
-  if (Array.isArray(value)) {
-    const previousBullets = Array.isArray(previousValue) ? previousValue : [];
-    const job = createSourceIndex(getItemTexts({ ...after, bullets: [] }), evidence.now);
-    return findUngroundedBulletTerms({ bullets: value, previousBullets, job }, evidence);
+  if (field === 'bullets' || field === 'description') {
+    const itemNames = createSourceIndex(getItemTexts({ ...after, [field]: null }), evidence.now);
+    return findUngroundedBulletTerms(
+      { bullets: toTexts(value), previousBullets: toTexts(previousValue), itemNames },
+      evidence,
+    );
   }
   if (typeof value !== 'string' || value === previousValue) {
     return [];
-  }
-  if (field === 'description') {
-    return findUnsupportedTerms(value, [evidence.facts, ownItem]);
   }
   return isFactGrounded(field, value, change, evidence) ? [] : [value];
 }
@@ -124,15 +127,22 @@ export function checkItemGrounding(
     .map(finding => ({ kind: 'ungrounded', section, ...finding }));
 }
 
+function findUngroundedFieldTerms(field: TextField, value: string, evidence: Evidence): string[] {
+  if (field === 'summary') {
+    return findUngroundedSummaryTerms(value, evidence);
+  }
+  const sources = [evidence.facts, evidence.cv];
+  if (field === 'headline') {
+    return findUnsupportedTerms(value, sources);
+  }
+  return isGroundedInAny(field, value, sources) ? [] : [value];
+}
+
 export function checkTextFieldGrounding(
   field: TextField,
   value: string,
   evidence: Evidence,
 ): Violation[] {
-  const sources = [evidence.facts, evidence.cv];
-  const terms =
-    field === 'summary' || field === 'headline'
-      ? findUnsupportedTerms(value, sources)
-      : [value].filter(text => !isGroundedInAny(field, text, sources));
+  const terms = findUngroundedFieldTerms(field, value, evidence);
   return terms.length > 0 ? [{ kind: 'ungrounded', field, terms }] : [];
 }

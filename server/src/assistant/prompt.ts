@@ -74,7 +74,7 @@ export function createRepairPrompt(violations: Violation[]): string {
   return `Your reply was rejected. The violations, as data:
 ${JSON.stringify(violations)}
 
-- "ungrounded": "terms" are words, values or whole bullets that the user's facts do not support. Leave them out, or use the user's own words.
+- "ungrounded": "terms" are words, values or clauses that the user's facts do not support. Leave them out, or use the user's own words.
 - "missing": a required fact is absent. Ask for it.
 - "invalid": the reply breaks the format or a limit; "terms" has the error code.
 - "unchanged": the operations leave the CV as it is.

@@ -1,6 +1,6 @@
 import { createWordPattern } from './text.js';
 
-interface ClaimRule {
+export interface ClaimRule {
   claim: RegExp;
   evidence: RegExp;
 }
@@ -16,7 +16,8 @@ function defineClaim(claim: string, weakerEvidence?: string): ClaimRule {
 /** The period of a figure is a fact too: 60 tickets a week does not support 60 a day. */
 function defineRate(period: string, adverb: string, turkishPeriod: string): ClaimRule {
   return defineClaim(
-    `(?<=\\d\\S{0,8} (?:\\S+ ){0,3})(?:(?:a|per|each|every) ${period}|${adverb})|${turkishPeriod}(?:da|de)(?= (?:\\S+ )?\\d)`,
+    `\\d\\S{0,8} (?:\\S+ ){0,3}(?:(?:a|per|each|every) ${period}|${adverb})|` +
+      `${turkishPeriod}d[ae] (?:\\S+ )?\\d+`,
     `${period}s?|${adverb}|${turkishPeriod}(?:d[ae]n?|l[iu]k)?`,
   );
 }

@@ -6,6 +6,7 @@ const URL_PATTERN =
   /(?<![\p{L}\p{N}.-])(?:https?:\/\/)?(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}(?::\d+)?(?:[/?#][^\s<>"'’|]*)?/giu;
 /** Nine digits or more: fewer would also match "2019-2021" and "1.200.000". */
 const PHONE_PATTERN = /\+?\(?\d(?:[ ()./\p{Pd}]{0,3}\d){8,}/gu;
+const DIGIT_RUN_PATTERN = /\d+(?:[\s()./-]{1,3}\d+)*/g;
 
 /** "My GitHub is ipek" states a profile address: the handle is among the words after the site. */
 const PROFILE_SITES = [
@@ -46,13 +47,36 @@ export function findPhones(text: string): string[] {
   return text.match(PHONE_PATTERN) ?? [];
 }
 
-/** True when `foldedText` has the digits of `phone` in one run, however either is punctuated. */
-export function hasPhone(foldedText: string, phone: string): boolean {
-  const digits = phone.match(/\d/g) ?? [];
-  return (
-    digits.length > 0 &&
-    new RegExp(`(?<!\\d)${digits.join('[\\s()./-]{0,3}')}(?!\\d)`).test(foldedText)
-  );
+/** Returns the run's digits, and the offsets among them at which a group of digits starts or ends. */
+function parseDigitRun(run: string): { digits: string; boundaries: Set<number> } {
+  let digits = '';
+  const boundaries = new Set([0]);
+  for (const group of run.split(/\D+/)) {
+    digits += group;
+    boundaries.add(digits.length);
+  }
+  return { digits, boundaries };
+}
+
+/** The check is true when `foldedText` has a phone's digits in one run, however either is punctuated. */
+export function createPhoneCheck(foldedText: string): (phone: string) => boolean {
+  const runs = (foldedText.match(DIGIT_RUN_PATTERN) ?? []).map(parseDigitRun);
+  const numbersByLength = new Map<number, Set<string>>();
+
+  function findNumbers(length: number): string[] {
+    return runs.flatMap(({ digits, boundaries }) =>
+      [...boundaries]
+        .filter(start => boundaries.has(start + length))
+        .map(start => digits.slice(start, start + length)),
+    );
+  }
+
+  return phone => {
+    const digits = phone.replace(/\D/g, '');
+    const numbers = numbersByLength.get(digits.length) ?? new Set(findNumbers(digits.length));
+    numbersByLength.set(digits.length, numbers);
+    return digits !== '' && numbers.has(digits);
+  };
 }
 
 export function removeEmailsAndPhones(text: string): string {

@@ -1,7 +1,6 @@
 import {
   findEmails,
   findPhones,
-  hasPhone,
   normalizeEmail,
   normalizeUrl,
   removeEmailsAndPhones,
@@ -34,7 +33,7 @@ function isCopiedTextGrounded(value: string, source: SourceIndex): boolean {
 function isContactGrounded(value: string, source: SourceIndex): boolean {
   return (
     findEmails(value).every(email => source.emails.has(email)) &&
-    findPhones(value).every(phone => hasPhone(source.foldedText, phone)) &&
+    findPhones(value).every(phone => source.hasPhone(phone)) &&
     isCopiedTextGrounded(removeEmailsAndPhones(value), source)
   );
 }
@@ -54,7 +53,7 @@ const FIELD_RULES = {
   startDate: isDateGrounded,
   endDate: isDateGrounded,
   email: (value, source) => source.emails.has(normalizeEmail(value)),
-  phone: (value, source) => hasPhone(source.foldedText, value),
+  phone: (value, source) => source.hasPhone(value),
   url: (value, source) => source.urls.has(normalizeUrl(value)),
   contact: isContactGrounded,
   level: (value, source) => source.levels.has(value),

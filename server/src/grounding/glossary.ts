@@ -61,13 +61,19 @@ export function isGlossaryWord(key: string): boolean {
 
 /** Doing the work supports its title: teaching and öğretmenlik. A verb confers no rank. */
 function toJobTitle(word: string): string {
-  return /^(?:manag|lead|found)/.test(word)
-    ? word
-    : word.replace(/(?<=.{4})(?:ing|ed)$/, 'er').replace(/(?<=.{4})l[iu]k$/, '');
+  if (!/(?:ing|ed|l[iu]k)$/.test(word) || /^(?:manag|lead|found)/.test(word)) {
+    return word;
+  }
+  return word.replace(/(?<=.{4})(?:ing|ed)$/, 'er').replace(/(?<=.{4})l[iu]k$/, '');
 }
 
 /** Returns every word that the folded source word `key` supports. */
 export function getSupportedWords(key: string): string[] {
-  const words = getStems(key).flatMap(stem => [stem, toJobTitle(stem)]);
-  return [...new Set(words.flatMap(word => EQUIVALENTS_BY_WORD.get(word) ?? word))];
+  const words = new Set<string>();
+  for (const stem of getStems(key)) {
+    for (const word of [stem, toJobTitle(stem)]) {
+      (EQUIVALENTS_BY_WORD.get(word) ?? [word]).forEach(equivalent => words.add(equivalent));
+    }
+  }
+  return [...words];
 }

@@ -25,74 +25,106 @@ export function hasWord(source: WordIndex, token: Token): boolean {
   return getNameStems(token.key).some(stem => source.positionsByWord.has(stem));
 }
 
-function isNear(a: WordPosition, b: WordPosition, maxDistance: number): boolean {
-  const isWrapped = Math.abs(a.lineIndex - b.lineIndex) === 1;
-  return Math.abs(a.wordIndex - b.wordIndex) <= maxDistance + (isWrapped ? WRAPPED_LINE_GAP : 0);
+function isNear(start: WordPosition, other: WordPosition, maxDistance: number): boolean {
+  const wrapGap = other.lineIndex - start.lineIndex === 1 ? WRAPPED_LINE_GAP : 0;
+  return (
+    other.textIndex === start.textIndex &&
+    other.wordIndex - start.wordIndex <= maxDistance + wrapGap
+  );
 }
 
-/** Returns the positions from `firstWordIndex` to `lastWordIndex`, by binary search. */
+/** Returns the index of the first of `positions` at or after `wordIndex`, by binary search. */
+function findLowerBound(positions: WordPosition[], wordIndex: number): number {
+  let low = 0;
+  let high = positions.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((positions[middle]?.wordIndex ?? Infinity) < wordIndex) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
 function slicePositions(
   positions: WordPosition[],
   firstWordIndex: number,
   lastWordIndex: number,
 ): WordPosition[] {
-  function findLowerBound(wordIndex: number): number {
-    let [low, high] = [0, positions.length];
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if ((positions[middle]?.wordIndex ?? Infinity) < wordIndex) {
-        low = middle + 1;
-      } else {
-        high = middle;
-      }
-    }
-    return low;
-  }
-  return positions.slice(findLowerBound(firstWordIndex), findLowerBound(lastWordIndex + 1));
+  return positions.slice(
+    findLowerBound(positions, firstWordIndex),
+    findLowerBound(positions, lastWordIndex + 1),
+  );
 }
 
-function hasPhrase(source: WordIndex, tokens: Token[], maxGap: number): boolean {
-  if (source.positionsByWord.has(tokens.map(token => token.key).join(''))) {
-    return true;
-  }
+function countPositions(lists: WordPosition[][]): number {
+  return lists.reduce((count, positions) => count + positions.length, 0);
+}
+
+/** Yields the start of each span of `source` that holds every token, in any order. */
+function* findPhrases(source: WordIndex, tokens: Token[], maxGap: number): Generator<WordPosition> {
+  yield* source.positionsByWord.get(tokens.map(token => token.key).join('')) ?? [];
   if (!tokens.every(token => hasWord(source, token))) {
-    return false;
+    return;
   }
   const hasRank = tokens.some(token => RANK_WORDS.has(token.key));
   const maxDistance = tokens.length - 1 + (hasRank ? 0 : maxGap);
   const distinctTokens = new Map(tokens.map(token => [token.key, token])).values();
-  const listsByToken = Array.from(distinctTokens, token => findPositionLists(token, source));
+  const listsByToken = Array.from(distinctTokens, token => findPositionLists(token, source)).sort(
+    (a, b) => countPositions(a) - countPositions(b),
+  );
+  const reach = maxDistance + WRAPPED_LINE_GAP;
 
-  /** True when the span that begins at `start` holds every token, in any order. */
   function isPhraseStart(start: WordPosition): boolean {
-    const lastWordIndex = start.wordIndex + maxDistance + WRAPPED_LINE_GAP;
     return listsByToken.every(lists =>
       lists.some(positions =>
-        slicePositions(positions, start.wordIndex, lastWordIndex).some(position =>
+        slicePositions(positions, start.wordIndex, start.wordIndex + reach).some(position =>
           isNear(start, position, maxDistance),
         ),
       ),
     );
   }
-  return listsByToken.flat().some(positions => positions.some(isPhraseStart));
+
+  // Every span holds the rarest token, so it starts at most `reach` words before that one.
+  const allLists = listsByToken.flat();
+  for (const rarestPositions of listsByToken[0] ?? []) {
+    let unsearchedWordIndex = 0;
+    for (const { wordIndex } of rarestPositions) {
+      const firstWordIndex = Math.max(unsearchedWordIndex, wordIndex - reach);
+      for (const positions of allLists) {
+        yield* slicePositions(positions, firstWordIndex, wordIndex).filter(isPhraseStart);
+      }
+      unsearchedWordIndex = wordIndex + 1;
+    }
+  }
 }
 
-/**
- * True when the words of `name` stand together in `source`, with at most `maxGap` other words among
- * them. Parts between separators ("Kadıköy, İstanbul") may stand apart.
- */
-export function hasName(source: WordIndex, name: string, maxGap = 0): boolean {
-  const parts = name
+/** Parts between separators ("Kadıköy, İstanbul") may stand apart in a source. */
+function splitName(name: string): Token[][] {
+  return name
     .split(PART_SEPARATOR_PATTERN)
     .map(part => tokenizeText(part))
-    .filter(tokens => tokens.length > 0);
-  return (
-    parts.length > 0 &&
-    parts.every(tokens => {
+    .filter(tokens => tokens.length > 0)
+    .map(tokens => {
       const contentTokens = tokens.filter(
         token => !isConnector(token) && !FILLER_WORDS.has(token.key),
       );
-      return hasPhrase(source, contentTokens.length > 0 ? contentTokens : tokens, maxGap);
-    })
+      return contentTokens.length > 0 ? contentTokens : tokens;
+    });
+}
+
+/** True when the words of `name` stand together in `source`, with at most `maxGap` others among them. */
+export function hasName(source: WordIndex, name: string, maxGap = 0): boolean {
+  const parts = splitName(name);
+  return parts.length > 0 && parts.every(part => !findPhrases(source, part, maxGap).next().done);
+}
+
+/** Returns the index of each text of `source` for which `hasName` holds. */
+export function findTextsWithName(source: WordIndex, name: string, maxGap = 0): Set<number> {
+  const [firstPart = [], ...otherParts] = splitName(name).map(
+    part => new Set(Array.from(findPhrases(source, part, maxGap), start => start.textIndex)),
   );
+  return new Set([...firstPart].filter(index => otherParts.every(indexes => indexes.has(index))));
 }

@@ -1,11 +1,10 @@
 import { CLAIM_RULES, NAME_CONTEXT_PATTERNS } from './claims.js';
-import { findEmails, findPhones, findUrls, hasPhone, removeEmailsAndPhones } from './contacts.js';
+import { findEmails, findPhones, findUrls, removeEmailsAndPhones } from './contacts.js';
 import { isDictionaryWord } from './dictionary.js';
 import { isGlossaryWord } from './glossary.js';
-import { hasWord } from './names.js';
 import { findQuantities, hasQuantity } from './quantities.js';
+import { hasRelatedWord, stemToken } from './relatedWords.js';
 import type { SourceIndex } from './sourceIndex.js';
-import { getEnglishRoot, getStems } from './stems.js';
 import { foldText } from './text.js';
 import { isConnector, tokenizeText, type Token } from './tokens.js';
 import { findMisspelling } from './typos.js';
@@ -19,20 +18,6 @@ const PROFESSION_ENDING_PATTERN = /(?:[eo]r|ist|ian|c[iu](?:s[iu])?)$/;
 
 /** A figure with a unit letter (5k, 3x, 2nd), which the quantity rule checks. */
 const FIGURE_PATTERN = /^\d+(?:k|m|mn|b|bn|x|st|nd|rd|th)?$/;
-
-/** A stem this short may be another word: "Java" must not pass on "jav". */
-const MIN_SHARED_STEM_LENGTH = 4;
-
-/** True when `source` has `token` in any inflection or, in English, a word of its family. */
-export function hasRelatedWord(token: Token, source: SourceIndex): boolean {
-  return (
-    hasWord(source, token) ||
-    source.englishRoots.has(getEnglishRoot(token.key)) ||
-    getStems(token.key).some(
-      stem => stem.length >= MIN_SHARED_STEM_LENGTH && source.positionsByWord.has(stem),
-    )
-  );
-}
 
 /** True for a token that is spelled like a name or a technology, not like an ordinary word. */
 function isNameLike({ text, key, offset }: Token, prose: string, isTitleCase: boolean): boolean {
@@ -68,11 +53,9 @@ function findIntroducedNames(foldedProse: string): Token[] {
 }
 
 function findUnsupportedClaims(foldedProse: string, sources: SourceIndex[]): string[] {
-  return CLAIM_RULES.flatMap(({ claim, evidence }) => {
-    const term = claim.exec(foldedProse)?.[0];
-    return term === undefined || sources.some(source => evidence.test(source.foldedText))
-      ? []
-      : term;
+  return CLAIM_RULES.flatMap(rule => {
+    const term = rule.claim.exec(foldedProse)?.[0];
+    return term === undefined || sources.some(source => source.supportsClaim(rule)) ? [] : term;
   });
 }
 
@@ -91,19 +74,19 @@ export function findUnsupportedTerms(prose: string, sources: SourceIndex[]): str
   const text = removeEmailsAndPhones(prose);
   const foldedText = foldText(text);
   const words = [...findNameLikeWords(text), ...findIntroducedNames(foldedText)];
+  const unknownWords = omitSupported(words.map(stemToken), hasRelatedWord);
   // "Node.js" has the form of an address, and the word rule checks it.
   const urls = findUrls(prose).filter(url => !url.endsWith('.js'));
   const terms = [
     ...omitSupported(findEmails(prose), (email, source) => source.emails.has(email)),
-    ...omitSupported(findPhones(prose), (phone, source) => hasPhone(source.foldedText, phone)),
+    ...omitSupported(findPhones(prose), (phone, source) => source.hasPhone(phone)),
     ...omitSupported(urls, (url, source) => source.urls.has(url)),
     ...omitSupported(findQuantities(text), (quantity, source) =>
       hasQuantity(source.quantities, quantity),
     ).map(quantity => quantity.amount),
     ...omitSupported(
-      words,
-      (token, source) =>
-        hasRelatedWord(token, source) || findMisspelling(token, source) !== undefined,
+      unknownWords,
+      (token, source) => findMisspelling(token, source) !== undefined,
     ).map(token => token.text),
     ...findUnsupportedClaims(foldedText, sources),
   ];

@@ -1,4 +1,5 @@
-import { findEmails, findProfileUrls, findUrls } from './contacts.js';
+import type { ClaimRule } from './claims.js';
+import { createPhoneCheck, findEmails, findProfileUrls, findUrls } from './contacts.js';
 import { findDates, hasOpenEndDate } from './dates.js';
 import { findLevels } from './levels.js';
 import { indexQuantities, type QuantityIndex } from './quantities.js';
@@ -6,32 +7,88 @@ import { getEnglishRoot } from './stems.js';
 import { foldText } from './text.js';
 import { indexWords, type WordIndex } from './wordIndex.js';
 
-/** What a set of texts states, in the forms that the grounding rules look up. */
-export interface SourceIndex extends WordIndex {
-  foldedText: string;
-  englishRoots: ReadonlySet<string>;
+/**
+ * What a set of texts states, in the forms that the grounding rules look up. A reply needs few of
+ * them, so each is computed on first use.
+ */
+class SourceIndex implements WordIndex {
+  readonly #texts: string[];
+  readonly #now: Date;
+  readonly #text: string;
+  #foldedText?: string;
+  #words?: WordIndex;
+  #englishRoots?: Set<string>;
+  #dates?: Set<string>;
+  #quantities?: QuantityIndex;
+  #emails?: Set<string>;
+  #urls?: Set<string>;
+  #levels?: Set<string>;
+  #hasOpenEndDate?: boolean;
+  #phoneCheck?: (phone: string) => boolean;
+  readonly #isSupportedByClaim = new Map<ClaimRule, boolean>();
+
+  constructor(texts: string[], now: Date) {
+    this.#texts = texts;
+    this.#now = now;
+    this.#text = texts.join('\n');
+  }
+
+  get foldedText(): string {
+    return (this.#foldedText ??= foldText(this.#text));
+  }
+
+  get positionsByWord(): WordIndex['positionsByWord'] {
+    return (this.#words ??= indexWords(this.#texts)).positionsByWord;
+  }
+
+  get englishRoots(): ReadonlySet<string> {
+    return (this.#englishRoots ??= new Set(
+      Array.from(this.positionsByWord.keys(), getEnglishRoot),
+    ));
+  }
+
   /** `yyyy` and `yyyy-mm`. A month also states its year. */
-  dates: ReadonlySet<string>;
-  quantities: QuantityIndex;
-  emails: ReadonlySet<string>;
-  urls: ReadonlySet<string>;
-  levels: ReadonlySet<string>;
-  hasOpenEndDate: boolean;
+  get dates(): ReadonlySet<string> {
+    return (this.#dates ??= new Set(
+      findDates(this.#text, this.#now).flatMap(date => [date, date.slice(0, 4)]),
+    ));
+  }
+
+  get quantities(): QuantityIndex {
+    return (this.#quantities ??= indexQuantities(this.#texts));
+  }
+
+  get emails(): ReadonlySet<string> {
+    return (this.#emails ??= new Set(findEmails(this.#text)));
+  }
+
+  get urls(): ReadonlySet<string> {
+    return (this.#urls ??= new Set([...findUrls(this.#text), ...findProfileUrls(this.#text)]));
+  }
+
+  get levels(): ReadonlySet<string> {
+    return (this.#levels ??= new Set(findLevels(this.#text)));
+  }
+
+  get hasOpenEndDate(): boolean {
+    return (this.#hasOpenEndDate ??= hasOpenEndDate(this.#text));
+  }
+
+  hasPhone(phone: string): boolean {
+    this.#phoneCheck ??= createPhoneCheck(this.foldedText);
+    return this.#phoneCheck(phone);
+  }
+
+  supportsClaim(rule: ClaimRule): boolean {
+    const isSupported = this.#isSupportedByClaim.get(rule) ?? rule.evidence.test(this.foldedText);
+    this.#isSupportedByClaim.set(rule, isSupported);
+    return isSupported;
+  }
 }
+
+export type { SourceIndex };
 
 /** Relative dates in `texts` count from `now`. */
 export function createSourceIndex(texts: string[], now: Date): SourceIndex {
-  const text = texts.join('\n');
-  const { positionsByWord } = indexWords(texts);
-  return {
-    foldedText: foldText(text),
-    positionsByWord,
-    englishRoots: new Set(Array.from(positionsByWord.keys(), getEnglishRoot)),
-    dates: new Set(findDates(text, now).flatMap(date => [date, date.slice(0, 4)])),
-    quantities: indexQuantities(texts),
-    emails: new Set(findEmails(text)),
-    urls: new Set([...findUrls(text), ...findProfileUrls(text)]),
-    levels: new Set(findLevels(text)),
-    hasOpenEndDate: hasOpenEndDate(text),
-  };
+  return new SourceIndex(texts, now);
 }

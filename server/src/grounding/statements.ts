@@ -74,17 +74,16 @@ const WISH_PATTERN = createWordPattern(
   '(?:sound|look|seem|appear)s? (?:more |like )|pretend|make up|made up|invent|exaggerate|make me',
   '(?:ogrenmek|olmak|ogrenmeyi|olmayi) (?:ist|plan|dusun|hedef)\\w*|ogrenecegim|basvur(?:acagim|uyorum|mak)',
   '(?:gibi|daha \\w+) (?:goster|gorun)\\w*|uydur\\w*|abart\\w*|ekle(?:meli miyim|sem mi)',
-);
-const STUDY_PATTERN = createWordPattern('courses?|bootcamp|learn|kurs\\w*|ogren(?!ci)\\w+');
-const FUTURE_PATTERN = createWordPattern(
-  "will|i'll|going to|about to|sign\\w+ up|next (?:week|month|year)",
-  '\\w+(?:aca|ece)(?:k|gim)|yazildim|kaydoldum|haftaya|seneye',
+  "signing up for|(?:will|i'll|going to|about to) (?:learn|(?:take|start|do) .{0,40}(?:course|bootcamp))",
+  'kurs\\w* (?:\\w+(?:aca|ece)gim|yazildim|kaydoldum)',
 );
 const OTHER_PERSON_PATTERN = createWordPattern(
-  '(?:he|she|(?:friend|colleague|co-?worker|teammate|brother|sister|wife|husband|partner|boss)s?) ' +
+  'my (?:friend|colleague|co-?worker|teammate|brother|sister|wife|husband|partner|boss)s? ' +
     '(?:knows?|uses?|speaks?|works|does|handles|writes)',
-  '(?:arkadas(?:lar)?im|kardesim|abim|ablam|annem|babam|kuzenim|esim) .{0,40}(?:[iu]yor(?:lar)?|bilir|kullanir)',
+  '(?:arkadas(?:lar)?im|kardesim|abim|ablam|annem|babam|kuzenim|esim) [^,]{0,40}' +
+    '(?:bil|kullan|calis|konus|yap|yaz)(?:[iu]yor(?:lar)?|[aiu]r)',
 );
+const UNCLAIMED_PATTERNS = [ADVERT_PATTERN, WISH_PATTERN, OTHER_PERSON_PATTERN];
 const FIRST_PERSON_PATTERN = createWordPattern(
   "i(?:'ve|'m| am| have| had| do| also| only| already| really| can)? (?:know|use|speak|have|\\w+ed|led|built|wrote|work)",
   "i(?:'m| am| was) (?:an?|good|fluent|experienced)|my (?:skills|experience) (?:is|are|includes?)",
@@ -95,11 +94,7 @@ function classifyClause(foldedClause: string, isInAdvert: boolean): StatementKin
   if (DENIAL_PATTERN.test(foldedClause) || LEADING_DENIAL_PATTERN.test(foldedClause)) {
     return 'denial';
   }
-  const isPlannedStudy = STUDY_PATTERN.test(foldedClause) && FUTURE_PATTERN.test(foldedClause);
-  if (
-    isPlannedStudy ||
-    [ADVERT_PATTERN, WISH_PATTERN, OTHER_PERSON_PATTERN].some(pattern => pattern.test(foldedClause))
-  ) {
+  if (UNCLAIMED_PATTERNS.some(pattern => pattern.test(foldedClause))) {
     return 'unclaimed';
   }
   // An advert has no reliable end, so beside one only first-person clauses count.
@@ -107,9 +102,8 @@ function classifyClause(foldedClause: string, isInAdvert: boolean): StatementKin
 }
 
 export function splitStatements(message: string): Statement[] {
-  const hasAdvert = [ADVERT_PATTERN, ADVERT_HINT_PATTERN].some(pattern =>
-    pattern.test(foldText(message)),
-  );
+  const foldedMessage = foldText(message);
+  const hasAdvert = ADVERT_PATTERN.test(foldedMessage) || ADVERT_HINT_PATTERN.test(foldedMessage);
   const clauses = message
     .normalize('NFC')
     .replace(DENIED_DEGREE_PATTERN, '')

@@ -14,18 +14,18 @@ const SUFFIX_LAYERS = [
 const MAX_SUFFIX_LENGTH = 4;
 
 /** A final k or p softens before a vowel: mühendislik, mühendisliği; ekip, ekibi. */
-const HARD_CONSONANTS: Record<string, string> = { g: 'k', b: 'p' };
+const HARD_CONSONANTS = new Map(Object.entries({ g: 'k', b: 'p' }));
 
 function removeSuffixes(word: string, suffixPattern: RegExp): string[] {
   const stems = [];
   const firstIndex = Math.max(MIN_STEM_LENGTH, word.length - MAX_SUFFIX_LENGTH);
   for (let index = firstIndex; index < word.length; index++) {
     if (suffixPattern.test(word.slice(index))) {
-      const stem = word.slice(0, index);
-      stems.push(
-        stem,
-        stem.replace(/[gb]$/, consonant => HARD_CONSONANTS[consonant] ?? consonant),
-      );
+      stems.push(word.slice(0, index));
+      const hardConsonant = HARD_CONSONANTS.get(word.charAt(index - 1));
+      if (hardConsonant !== undefined) {
+        stems.push(word.slice(0, index - 1) + hardConsonant);
+      }
     }
   }
   return stems;
@@ -33,13 +33,13 @@ function removeSuffixes(word: string, suffixPattern: RegExp): string[] {
 
 /** Returns the folded `key` and every word of which it may be an inflected form. */
 export function getStems(key: string): string[] {
-  const stems = new Set([key]);
+  const stems = [key];
   for (const suffixPattern of SUFFIX_LAYERS) {
-    [...stems]
-      .flatMap(stem => removeSuffixes(stem, suffixPattern))
-      .forEach(stem => stems.add(stem));
+    for (const word of stems.slice()) {
+      stems.push(...removeSuffixes(word, suffixPattern).filter(stem => !stems.includes(stem)));
+    }
   }
-  return [...stems];
+  return stems;
 }
 
 /** Removes only the endings that a CV adds to a name: a plural or a compound's possessive. */

@@ -1,12 +1,11 @@
 import { isKnownWord } from './dictionary.js';
 import { isGlossaryWord } from './glossary.js';
+import { memoize } from './memoize.js';
 import { hasWord } from './names.js';
 import { getNameStems } from './stems.js';
 import { tokenizeText, type Token } from './tokens.js';
 import { isSkillWord } from './vocabulary.js';
 import type { WordIndex } from './wordIndex.js';
-
-const LETTERS = Array.from('abcdefghijklmnopqrstuvwxyz');
 
 /** Shorter words are one edit away from too many others. */
 const MIN_CORRECTED_LENGTH = 5;
@@ -17,35 +16,48 @@ function isCorrectSpelling(key: string): boolean {
   return isKnownWord(key) || isGlossaryWord(key) || isSkillWord(key);
 }
 
-/** Lists each deletion, transposition, insertion and substitution of an inner letter of `word`. */
-function listMisspellings(word: string): string[] {
-  const misspellings = [];
-  for (let index = 1; index < word.length - 1; index++) {
-    const [prefix, letter, suffix] = [
-      word.slice(0, index),
-      word.charAt(index),
-      word.slice(index + 1),
-    ];
-    misspellings.push(
-      prefix + suffix,
-      prefix + suffix.charAt(0) + letter + suffix.slice(1),
-      ...LETTERS.map(extraLetter => prefix + letter + extraLetter + suffix),
-    );
-    if (word.length >= MIN_SUBSTITUTION_LENGTH) {
-      misspellings.push(...LETTERS.map(wrongLetter => prefix + wrongLetter + suffix));
-    }
+/** True when `typed` is `word` with one inner letter dropped, transposed, added or replaced. */
+function hasOneTypo(typed: string, word: string): boolean {
+  let index = 0;
+  while (index < word.length - 1 && typed[index] === word[index]) {
+    index++;
   }
-  return misspellings;
+  const [typedRest, rest] = [typed.slice(index), word.slice(index)];
+  const isInnerLetter = rest.length > 1;
+  const isDoubleLetter = rest === word.at(-2);
+  const isAdded = typedRest.slice(1) === rest;
+  const isDropped = typedRest === rest.slice(1);
+  const isTransposed = typedRest === rest.charAt(1) + rest.charAt(0) + rest.slice(2);
+  const isReplaced = word.length >= MIN_SUBSTITUTION_LENGTH && typedRest.slice(1) === rest.slice(1);
+  return (
+    isAdded ||
+    (isInnerLetter ? isDropped || isTransposed || isReplaced : isDropped && isDoubleLetter)
+  );
 }
 
+/** A typo keeps the first letter, so only the words with the same one are compared. */
+const groupWordsByInitial = memoize(({ positionsByWord }: WordIndex) => {
+  const wordsByInitial = new Map<string, string[]>();
+  for (const word of positionsByWord.keys()) {
+    const words = wordsByInitial.get(word.charAt(0)) ?? [];
+    words.push(word);
+    wordsByInitial.set(word.charAt(0), words);
+  }
+  return wordsByInitial;
+});
+
 /** Returns the word of `source` that is `token` with one typo. An unknown name is never corrected. */
-export function findMisspelling(token: Token, source: WordIndex): string | undefined {
-  if (token.key.length < MIN_CORRECTED_LENGTH || !isCorrectSpelling(token.key)) {
+export function findMisspelling({ key }: Token, source: WordIndex): string | undefined {
+  const candidates = groupWordsByInitial(source).get(key.charAt(0));
+  if (key.length < MIN_CORRECTED_LENGTH || !candidates || !isCorrectSpelling(key)) {
     return undefined;
   }
-  return getNameStems(token.key)
-    .flatMap(listMisspellings)
-    .find(word => source.positionsByWord.has(word) && !isCorrectSpelling(word));
+  const stems = getNameStems(key);
+  return candidates.find(
+    typed =>
+      stems.some(stem => Math.abs(typed.length - stem.length) <= 1 && hasOneTypo(typed, stem)) &&
+      !isCorrectSpelling(typed),
+  );
 }
 
 /** Undoes a model's spelling corrections in `value`, so that it can be looked up in `source`. */

@@ -5,44 +5,43 @@ export interface WordPosition {
   /** Counts words other than connectors. */
   wordIndex: number;
   lineIndex: number;
+  textIndex: number;
 }
 
 export interface WordIndex {
+  /** In text order, with at most one position for each `wordIndex`. */
   positionsByWord: ReadonlyMap<string, WordPosition[]>;
 }
-
-/** Added to both indexes between texts, so that no name is assembled from two of them. */
-const TEXT_GAP = 100;
 
 export function indexWords(texts: string[]): WordIndex {
   const positionsByWord = new Map<string, WordPosition[]>();
   const supportedWordsByKey = new Map<string, string[]>();
   let wordIndex = 0;
-  let lineIndex = 0;
 
-  function addWords(words: string[]): void {
-    for (const word of words) {
-      const positions = positionsByWord.get(word) ?? [];
-      positions.push({ wordIndex, lineIndex });
-      positionsByWord.set(word, positions);
+  function addWord(word: string, position: WordPosition): void {
+    const positions = positionsByWord.get(word);
+    if (positions === undefined) {
+      positionsByWord.set(word, [position]);
+    } else if (positions.at(-1)?.wordIndex !== position.wordIndex) {
+      positions.push(position);
     }
   }
 
-  for (const text of texts) {
-    for (const line of text.split('\n')) {
+  for (const [textIndex, text] of texts.entries()) {
+    for (const [lineIndex, line] of text.split('\n').entries()) {
       let previousKey = '';
       for (const token of tokenizeText(line)) {
+        const position = { wordIndex, lineIndex, textIndex };
         const supportedWords = supportedWordsByKey.get(token.key) ?? getSupportedWords(token.key);
         supportedWordsByKey.set(token.key, supportedWords);
+        supportedWords.forEach(word => addWord(word, position));
         // The joined pair lets "Node.js" and "front end" support "NodeJS" and "Frontend".
-        addWords([...supportedWords, previousKey + token.key]);
+        addWord(previousKey + token.key, position);
         previousKey = token.key;
         wordIndex += isConnector(token) ? 0 : 1;
       }
-      lineIndex += 1;
     }
-    wordIndex += TEXT_GAP;
-    lineIndex += TEXT_GAP;
+    wordIndex += 1;
   }
   return { positionsByWord };
 }

@@ -192,6 +192,17 @@ it.each([
     'I sort out the releases',
     updateJob(0, { bullets: ['Organise releases.'] }),
   ],
+  [
+    'a course that ends in the future',
+    "I'm on a nursing course at Leeds College that will finish in 2027",
+    addItem('education', { school: 'Leeds College', field: 'Nursing', endDate: '2027' }),
+  ],
+  [
+    'a reference described in the third person',
+    'reference: Tom Hale, he works at Acme as a director',
+    addItem('references', { name: 'Tom Hale', position: 'Director' }),
+  ],
+  ['a restored double letter at the end of a word', 'I know payrol', addSkill('Payroll')],
 ])('accepts %s', (_behaviour, messages, operations) => {
   expect(reviewReply(cv, messages, operations).violations).toEqual([]);
 });

@@ -156,6 +156,11 @@ it.each([
     'günde yaklaşık yüz elli çağrıya bakıyordum',
     updateJob(1, { bullets: ['Günde yaklaşık 150 çağrıyı karşıladım.'] }),
   ],
+  [
+    'a friend as a reference',
+    "referans olarak arkadaşım Ali Er'i ekle, Koton'da müdür olarak çalışıyor",
+    addItem('references', { name: 'Ali Er', position: 'Müdür' }),
+  ],
 ])('accepts %s', (_behaviour, messages, operations) => {
   expect(reviewReply(cv, messages, operations).violations).toEqual([]);
 });

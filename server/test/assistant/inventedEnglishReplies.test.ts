@@ -211,7 +211,7 @@ it.each([
     'a weekly figure reported as daily',
     'I closed about 60 tickets a week',
     rewriteBullet('Closed about 60 tickets a day.'),
-    'a day',
+    '60 tickets a day',
   ],
 ])('rejects %s', (_behaviour, messages, operation, term) => {
   expect(reviewReply(cv, messages, operation).violations).toMatchObject([

@@ -197,7 +197,7 @@ it.each([
     'a monthly figure reported as weekly',
     'ayda 40 rapor hazırladım',
     rewriteBullet('Haftada 40 rapor hazırladım.'),
-    'haftada',
+    'haftada 40',
   ],
 ])('rejects %s', (_behaviour, messages, operation, term) => {
   expect(reviewReply(cv, messages, operation).violations).toMatchObject([
