@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { expandSection, renderEditor, saveCv, typeText } from '../support/editorSteps';
-import { pressButton } from '../support/renderApp';
+import { flushPendingWork, openCv, pressButton, renderApp } from '../support/renderApp';
 
 const LANGUAGES = [
   { id: 'ad9898cd-34bc-460b-acaf-be9381b7110b', language: 'Turkish', level: 'native' },
@@ -114,6 +114,21 @@ describe('photo', () => {
     await pressButton('Add photo');
 
     expect(screen.getByText("Couldn't use this photo. Try another one.")).toBeOnTheScreen();
+  });
+
+  it('does not reach a CV that was opened while it was still being cropped', async () => {
+    const { services } = await renderApp({ cvs: [{ title: 'Main' }, { title: 'Other' }] });
+    let finishCrop;
+    services.photoPicker.pickPhoto.mockReturnValue(new Promise(resolve => (finishCrop = resolve)));
+    await openCv('Main');
+    await pressButton('Add photo');
+    await pressButton('Back');
+    await openCv('Other');
+
+    finishCrop({ status: 'picked', jpegBytes: Uint8Array.of(1) });
+    await flushPendingWork();
+
+    expect(screen.getByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
   });
 
   it('falls back to initials when it is removed', async () => {

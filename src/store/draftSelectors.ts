@@ -18,6 +18,10 @@ export function selectIsDraftOpen({ draft }: DraftState): boolean {
   return draft !== null;
 }
 
+export function selectDraftOpenId({ draft }: DraftState): string | undefined {
+  return draft?.openId;
+}
+
 export function selectHasUnsavedChanges({ draft }: DraftState): boolean {
   return draft !== null && !shallowEqual(draft.cv, draft.savedCv);
 }

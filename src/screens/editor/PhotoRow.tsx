@@ -6,9 +6,9 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useServices } from '../../hooks/useServices';
-import { selectDraftCv } from '../../store/draftSelectors';
+import { selectDraftCv, selectDraftOpenId } from '../../store/draftSelectors';
 import { draftEdited } from '../../store/draftSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { storeDraftPhoto } from '../../store/photoThunks';
 import { SPACING } from '../../theme';
 
@@ -18,10 +18,12 @@ export function PhotoRow() {
   const { t } = useTranslation();
   const { device, photoPicker } = useServices();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const hasPhoto = useAppSelector(state => selectDraftCv(state).photoKey !== null);
   const [status, setStatus] = useState<PickStatus>('idle');
 
   async function pickPhoto() {
+    const openId = selectDraftOpenId(store.getState());
     setStatus('picking');
     try {
       const result = await photoPicker.pickPhoto({
@@ -31,7 +33,10 @@ export function PhotoRow() {
       });
       if (result.status === 'picked') {
         const photoKey = await dispatch(storeDraftPhoto(result.jpegBytes));
-        dispatch(draftEdited({ cv: { photoKey } }));
+        // The user may have opened another CV while the crop was being written.
+        if (selectDraftOpenId(store.getState()) === openId) {
+          dispatch(draftEdited({ cv: { photoKey } }));
+        }
       }
       setStatus(result.status === 'denied' ? 'denied' : 'idle');
     } catch {
