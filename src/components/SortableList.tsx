@@ -6,7 +6,7 @@ import { SIZE, SPACING, useThemedStyles, type Colors } from '../theme';
 import { Icon } from './Icon';
 import { useScreenScrollRef } from './ScreenScrollView';
 
-/** Draggable rows are slow to mount, so a longer list shows plain rows first. */
+/** Draggable rows are slow to mount, so a longer list first shows plain rows without handles. */
 const MAX_EAGER_ROW_COUNT = 12;
 
 interface SortableListProps<Item> {
@@ -28,21 +28,21 @@ export function SortableList<Item extends { id: string }>({
   const hasFocus = useRef(false);
   const isSortable = items.length > 1;
   const isGridMounted = useDeferredValue(true, items.length <= MAX_EAGER_ROW_COUNT);
-  const Handle = isGridMounted ? Sortable.Handle : Fragment;
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
       <View style={styles.row}>
         <View style={styles.content}>{renderItem(item, index)}</View>
-        {isSortable && (
-          <Handle>
+        {isSortable && !isGridMounted && <View style={styles.handle} />}
+        {isSortable && isGridMounted && (
+          <Sortable.Handle>
             <View testID="drag-handle" style={styles.handle}>
               <Icon name="reorder-two-outline" color="mutedText" />
             </View>
-          </Handle>
+          </Sortable.Handle>
         )}
       </View>
     ),
-    [Handle, isSortable, renderItem, styles],
+    [isGridMounted, isSortable, renderItem, styles],
   );
 
   // A new row waits at the top of the list until it is measured, so the keyboard's own scroll to
