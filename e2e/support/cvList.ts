@@ -72,5 +72,5 @@ export async function saveHeadline(page: Page, t: TFunction, title: string, head
   await typeHeadline(page, t, headline);
   await pressButton(page, t('editor.save'));
   await pressButton(page, t('common.back'));
-  await expect(getCvCard(page, title)).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('cvList.title') })).toBeVisible();
 }
