@@ -61,8 +61,10 @@ test('Editor with long text', async ({ page, phone, account, capture, language }
   await openCv(page, title);
   await capture('editor-long');
 
-  await expandSection(page, CV_LABELS[language].sections.skills);
-  await capture('editor-long-skills');
+  for (const section of ['experience', 'education', 'skills'] as const) {
+    await expandSection(page, CV_LABELS[language].sections[section]);
+    await capture(`editor-long-${section}`);
+  }
 });
 
 test('Editor with a failed save', async ({ page, phone, account, capture, t }) => {

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACING, type ColorRole, type TextVariant } from '../theme';
 import { AppText } from './AppText';
+import { DetailText } from './DetailText';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface RowProps extends Omit<TouchableProps, 'aria-label' | 'children'> {
   title: string;
   subtitle?: string;
+  /** Wraps the subtitle between its parts, as `DetailText` does. */
+  hasSubtitleParts?: boolean;
   titleVariant?: TextVariant;
   titleColor?: ColorRole;
   /** Truncates the title and the subtitle. They wrap by default. */
@@ -20,7 +23,8 @@ interface RowProps extends Omit<TouchableProps, 'aria-label' | 'children'> {
 /** A row of a card or a sheet. It is a button only when it has `onPress`. */
 export function Row({
   title,
-  subtitle,
+  subtitle = '',
+  hasSubtitleParts = false,
   titleVariant = 'body',
   titleColor = 'text',
   lineCount,
@@ -36,11 +40,14 @@ export function Row({
         <AppText variant={titleVariant} color={titleColor} numberOfLines={lineCount}>
           {title}
         </AppText>
-        {subtitle ? (
+        {subtitle !== '' && hasSubtitleParts && (
+          <DetailText text={subtitle} numberOfLines={lineCount} />
+        )}
+        {subtitle !== '' && !hasSubtitleParts && (
           <AppText variant="secondary" color="mutedText" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
-        ) : null}
+        )}
       </View>
       {trailing}
     </>

@@ -36,6 +36,26 @@ it('shows the old and the new text of a rewrite', async () => {
   expect(screen.getByText('Data analyst.')).toBeOnTheScreen();
 });
 
+it("gives screen readers an added job's details as one label", async () => {
+  const values = {
+    role: 'Analyst',
+    organization: 'Acme',
+    city: 'Leeds',
+    startMonth: '2020-03',
+    isStartYearOnly: false,
+    endMonth: null,
+    isEndYearOnly: false,
+    isCurrent: true,
+    bullets: [],
+  };
+  const operation = { type: 'add', section: 'experience', source: 'user_text', values };
+  await openAssistant({ replies: [{ operations: [operation] }] });
+
+  await sendMessage('Add my job');
+
+  expect(screen.getByLabelText('Acme · Mar 2020 – Present · Leeds')).toBeOnTheScreen();
+});
+
 it('lowers the remaining count after a reply', async () => {
   await openAssistant({ replies: [QUESTION] });
 

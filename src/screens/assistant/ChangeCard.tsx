@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { DetailText } from '../../components/DetailText';
 import type { Change, ChangeGroup, ChangeStatus, DiffLine } from '../../cv/diff';
 import { useSectionLabel } from '../../hooks/useSectionLabel';
 import {
@@ -20,9 +21,8 @@ const STATUS_TONES: Record<ChangeStatus, Tone> = {
   removed: 'danger',
 };
 
-const LINE_VARIANTS: Record<DiffLine['kind'], TextVariant> = {
+const LINE_VARIANTS: Record<Exclude<DiffLine['kind'], 'detail'>, TextVariant> = {
   title: 'body',
-  detail: 'secondary',
   paragraph: 'body',
   bullet: 'callout',
 };
@@ -37,8 +37,16 @@ interface LineTextProps {
 function LineText({ kind, text, isRemoved, isMuted }: LineTextProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const variant = isRemoved && kind === 'paragraph' ? 'callout' : LINE_VARIANTS[kind];
   const color = isRemoved || isMuted ? 'mutedText' : 'text';
+  const removedLabel = isRemoved ? t('assistant.previousText', { text }) : undefined;
+  if (kind === 'detail') {
+    return (
+      <View accessible role="group" aria-label={removedLabel ?? text}>
+        <DetailText text={text} color={color} style={isRemoved && styles.removedText} />
+      </View>
+    );
+  }
+  const variant = isRemoved && kind === 'paragraph' ? 'callout' : LINE_VARIANTS[kind];
   return (
     <View style={[styles.line, kind === 'bullet' && styles.bullet]}>
       {kind === 'bullet' && (
@@ -47,7 +55,7 @@ function LineText({ kind, text, isRemoved, isMuted }: LineTextProps) {
         </AppText>
       )}
       <AppText
-        aria-label={isRemoved ? t('assistant.previousText', { text }) : undefined}
+        aria-label={removedLabel}
         variant={variant}
         color={color}
         style={[styles.text, isRemoved && styles.removedText]}

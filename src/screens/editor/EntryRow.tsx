@@ -23,6 +23,7 @@ export function EntryRow({ section, item, index, itemCount, onMove }: EntryRowPr
     <Row
       {...describeEntry(createEntry(section, item), useLanguage())}
       {...useMoveActions(index, itemCount, onMove)}
+      hasSubtitleParts
       lineCount={isTextLarge ? 4 : 2}
       onPress={() => navigation.navigate('EntryForm', { section, itemId: item.id })}
     />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { DetailText } from '../../components/DetailText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { Candidate } from '../../cv/importCandidates';
@@ -51,11 +52,7 @@ export function CandidateRow({ candidate, review, onPress }: CandidateRowProps) 
         >
           {title}
         </AppText>
-        {subtitle !== '' && (
-          <AppText variant="secondary" color="mutedText" numberOfLines={lineCount}>
-            {subtitle}
-          </AppText>
-        )}
+        {subtitle !== '' && <DetailText text={subtitle} numberOfLines={lineCount} />}
         {note !== '' && (
           <AppText variant="secondary" color={isNoteError ? 'danger' : 'mutedText'}>
             {note}
