@@ -5,6 +5,7 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
   FADE_DURATION_MS,
+  GUTTER,
   MAX_FONT_SCALE,
   RADIUS,
   SHADOW,
@@ -101,7 +102,7 @@ function createStyles(colors: Colors) {
       inset: 0,
       alignItems: 'center',
       justifyContent: 'center',
-      padding: SPACING.xl,
+      padding: GUTTER,
       backgroundColor: colors.backdrop,
     },
     dialog: {

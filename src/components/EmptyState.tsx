@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { RADIUS, SPACING, TONE_ROLES, useColors, type Tone } from '../theme';
+import { RADIUS, SIZE, SPACING, TONE_ROLES, useColors, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  column: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+  column: { width: '100%', maxWidth: SIZE.maxMessageWidth, gap: SPACING.sm },
   actions: { marginTop: SPACING.sm },
 });

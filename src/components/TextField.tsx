@@ -46,9 +46,8 @@ export function TextField({
   const colors = useColors();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
-  const Input = (
-    useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput
-  ) as ComponentType<InputProps>;
+  const isInSheet = useContext(IsInSheetContext);
+  const Input = (isInSheet ? BottomSheetTextInput : TextInput) as ComponentType<InputProps>;
   const isBox = variant === 'box';
   const characterCount = inputProps.value.length;
   return (
@@ -80,6 +79,7 @@ export function TextField({
           styles.input,
           inputProps.multiline && styles.multilineInput,
           isBox ? styles.boxInput : styles.rowInput,
+          isBox && isInSheet && styles.sheetBoxInput,
           isBox && isFocused && styles.focusedBoxInput,
           isBox && error !== undefined && styles.invalidBoxInput,
           style,
@@ -122,9 +122,10 @@ function createStyles(colors: Colors) {
       paddingVertical: SPACING.md,
       borderRadius: RADIUS.field,
       borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.mutedSurface,
+      borderColor: colors.strongBorder,
+      backgroundColor: colors.surface,
     },
+    sheetBoxInput: { borderColor: colors.border, backgroundColor: colors.mutedSurface },
     focusedBoxInput: { borderColor: colors.primary },
     invalidBoxInput: { borderColor: colors.danger },
     boxFootnote: { paddingHorizontal: SPACING.xs },

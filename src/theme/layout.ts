@@ -9,6 +9,8 @@ export const SIZE = {
   headerButton: 48,
   button: 54,
   maxContentWidth: 720,
+  /** Of a centred title and message. */
+  maxMessageWidth: 320,
 };
 
 export const ICON_SIZE = { small: 14, medium: 18, regular: 22, large: 28 };

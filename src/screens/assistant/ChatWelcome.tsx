@@ -73,6 +73,9 @@ function createStyles(colors: Colors) {
     content: { ...COLUMN_STYLE, flexGrow: 1, gap: SPACING.md, paddingVertical: SPACING.md },
     introduction: {
       flexGrow: 1,
+      width: '100%',
+      maxWidth: SIZE.maxMessageWidth,
+      alignSelf: 'center',
       alignItems: 'center',
       justifyContent: 'center',
       gap: SPACING.sm,

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
@@ -14,7 +14,7 @@ import { useIsPro } from '../../hooks/useIsPro';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
 import { refreshCvs } from '../../store/syncThunks';
-import { SIZE, SPACING, useColors } from '../../theme';
+import { SIZE, SPACING } from '../../theme';
 import { useDataDownload } from '../settings/useDataDownload';
 import { useManageSubscription } from '../settings/useManageSubscription';
 import { matchesDeletionWord } from './deletionWord';
@@ -23,11 +23,10 @@ import { useAccountDeletion } from './useAccountDeletion';
 
 /** Keeps the button under the field above the keyboard too. */
 const KEYBOARD_CLEARANCE = SIZE.button + 2 * SPACING.xl;
-const MAX_SPACER_HEIGHT = 280;
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const colors = useColors();
+  const isTablet = useWindowDimensions().width > SIZE.maxContentWidth;
   const dispatch = useAppDispatch();
   const isPro = useIsPro();
   const isOnline = useAppSelector(selectIsOnline);
@@ -87,8 +86,7 @@ export function DeleteAccountScreen() {
           isDisabled={isDeleting}
           onPress={downloadData}
         />
-        <View style={styles.spacer} />
-        <View style={styles.confirmation}>
+        <View style={[styles.confirmation, !isTablet && styles.bottomAligned]}>
           {!isOnline && (
             <Banner icon="cloud-offline-outline" message={t('deleteAccount.offline')} />
           )}
@@ -106,7 +104,6 @@ export function DeleteAccountScreen() {
             autoCorrect={false}
             spellCheck={false}
             enterKeyHint="done"
-            style={{ backgroundColor: colors.surface }}
           />
           <Button
             variant="danger"
@@ -130,7 +127,6 @@ function getSubmitLabelKey(isDeleting: boolean, hasFailed: boolean) {
 
 const styles = StyleSheet.create({
   text: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
-  // Brings the button within thumb reach on a phone, and keeps the form together on a tablet.
-  spacer: { flexGrow: 1, maxHeight: MAX_SPACER_HEIGHT, marginBottom: -SPACING.sm },
-  confirmation: { gap: SPACING.md },
+  confirmation: { gap: SPACING.md, paddingTop: SPACING.xs },
+  bottomAligned: { marginTop: 'auto' },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CvTitleField } from '../../components/CvTitleField';
@@ -11,6 +12,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectDraftCv } from '../../store/draftSelectors';
 import { draftEdited } from '../../store/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { SPACING } from '../../theme';
 
 interface CvDetailsSheetProps {
   isOpen: boolean;
@@ -54,10 +56,14 @@ function CvDetailsForm({ onDone }: { onDone: () => void }) {
         onChangeText={setTitle}
       />
       <LanguageControl label={t('common.cvLanguage')} value={language} onChange={setLanguage} />
-      <AppText variant="secondary" color="mutedText">
+      <AppText variant="secondary" color="mutedText" style={styles.note}>
         {t('editor.languageNote')}
       </AppText>
       <Button label={t('common.done')} onPress={submitForm} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACING.xs },
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
@@ -15,6 +15,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { RADIUS, SIZE, SPACING, useThemedStyles, type Colors } from '../../theme';
 
 const HOLD_DURATION_MS = 260;
+/** The gutters, the card's padding and the remove button, which a chip's name cannot use. */
+const RESERVED_WIDTH = 112;
 
 export function SkillChips({ onMove }: { onMove: MoveHandler }) {
   const { t } = useTranslation();
@@ -62,6 +64,7 @@ function SkillChip({ skill, index, skillCount, onMove }: SkillChipProps) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const maxWidth = Math.min(useWindowDimensions().width, SIZE.maxContentWidth) - RESERVED_WIDTH;
   // An empty `onLongPress` keeps the end of a hold from counting as a press.
   const holdProps = { delayLongPress: HOLD_DURATION_MS, onLongPress: () => {} };
   return (
@@ -71,7 +74,7 @@ function SkillChip({ skill, index, skillCount, onMove }: SkillChipProps) {
         {...useMoveActions(index, skillCount, onMove)}
         aria-label={skill.name}
         onPress={() => navigation.navigate('EntryForm', { section: 'skills', itemId: skill.id })}
-        style={styles.name}
+        style={[styles.name, { maxWidth }]}
       >
         <AppText variant="callout">{skill.name}</AppText>
       </Touchable>
@@ -91,10 +94,8 @@ function createStyles(colors: Colors) {
   return StyleSheet.create({
     chips: { gap: SPACING.md, paddingVertical: SPACING.md },
     chip: { flexDirection: 'row', borderRadius: RADIUS.card, backgroundColor: colors.mutedSurface },
-    // With the remove button, the widest chip fits the card of a 320-point screen.
     name: {
       minWidth: SIZE.touchTarget,
-      maxWidth: 208,
       minHeight: SIZE.touchTarget,
       justifyContent: 'center',
       paddingVertical: SPACING.xs,

@@ -6,8 +6,6 @@ import { PaywallFan } from './PaywallFan';
 import { PaywallLayout } from './PaywallLayout';
 import { useReasonText } from './useReasonText';
 
-const FAN_HEIGHT = 170;
-
 interface NoStoreViewProps {
   reason: PaywallReason;
   onChooseFreeTemplate: () => void;
@@ -32,7 +30,7 @@ export function NoStoreView({ reason, onChooseFreeTemplate, onClose }: NoStoreVi
       }
     >
       <EmptyState
-        illustration={<PaywallFan tier="free" height={FAN_HEIGHT} />}
+        illustration={<PaywallFan tier="free" />}
         title={t('paywall.noStore.title')}
         message={noStoreMessage}
       />

@@ -12,7 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/networkSlice';
 import { SPACING, useIsTextLarge } from '../../theme';
 import { CheckoutBar } from './CheckoutBar';
-import { PaywallFan } from './PaywallFan';
+import { MAX_FAN_HEIGHT, PaywallFan } from './PaywallFan';
 import { PaywallLayout } from './PaywallLayout';
 import { PlanComparison } from './PlanComparison';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
@@ -26,7 +26,7 @@ const COMPACT_HEIGHT = 680;
 const RESERVED_HEIGHT = { compact: 490, regular: 590 };
 /** Held while the plans load, so that nothing moves when they arrive. */
 const PLANS_MIN_HEIGHT = 126;
-const FAN_HEIGHT = { min: 56, max: 280 };
+const MIN_FAN_HEIGHT = 56;
 
 interface OfferViewProps {
   reason: PaywallReason;
@@ -63,7 +63,7 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
     >
       <PaywallFan
         tier="pro"
-        height={Math.min(Math.max(remainingHeight, FAN_HEIGHT.min), FAN_HEIGHT.max)}
+        height={Math.min(Math.max(remainingHeight, MIN_FAN_HEIGHT), MAX_FAN_HEIGHT)}
       />
       <View style={styles.heading}>
         <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} align="center">
@@ -74,7 +74,7 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
         </AppText>
       </View>
       {!isCompact && comparison}
-      <View style={styles.plans}>
+      <View style={[styles.plans, offer.status === 'failed' && styles.failedPlans]}>
         {offer.status === 'loading' && <PlanPickerSkeleton />}
         {offer.status === 'failed' && isOnline && (
           <Banner
@@ -106,4 +106,5 @@ export function OfferView({ reason, offer, onChooseFreeTemplate }: OfferViewProp
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
   plans: { minHeight: PLANS_MIN_HEIGHT, gap: SPACING.sm },
+  failedPlans: { justifyContent: 'center' },
 });

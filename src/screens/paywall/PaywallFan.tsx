@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { PageFan } from '../../components/PageFan';
 import { isNearlyEmpty } from '../../cv/sampleContent';
 import { TEMPLATE_CATALOG } from '../../cv/templates';
@@ -5,6 +6,8 @@ import type { TemplateId } from '../../generated';
 import { useAppSelector } from '../../store/hooks';
 import { usePhotoUri } from '../../store/usePhotoUri';
 
+export const MAX_FAN_HEIGHT = 280;
+const WINDOW_HEIGHT_RATIO = 0.3;
 const FREE_FAN_IDS = ['classic', 'modern', 'nordic'] as const;
 const PREMIUM_FAN_IDS = ['editorial', 'luxe', 'creative'] as const;
 
@@ -21,11 +24,28 @@ function getPremiumFanIds(currentId: TemplateId | undefined) {
   ] as const;
 }
 
+interface PaywallFanProps {
+  tier: 'free' | 'pro';
+  /** Defaults to a share of the window's height. */
+  height?: number;
+}
+
 /** The user's own draft in three templates of `tier`, when a draft with content is open. */
-export function PaywallFan({ tier, height }: { tier: 'free' | 'pro'; height: number }) {
+export function PaywallFan({ tier, height }: PaywallFanProps) {
+  const defaultHeight = Math.min(
+    useWindowDimensions().height * WINDOW_HEIGHT_RATIO,
+    MAX_FAN_HEIGHT,
+  );
   const draftCv = useAppSelector(state => state.draft?.cv);
   const cv = draftCv && !isNearlyEmpty(draftCv) ? draftCv : undefined;
   const photoUri = usePhotoUri(cv?.photoKey ?? null);
   const templateIds = tier === 'free' ? FREE_FAN_IDS : getPremiumFanIds(draftCv?.templateId);
-  return <PageFan templateIds={templateIds} height={height} cv={cv} photoUri={photoUri} />;
+  return (
+    <PageFan
+      templateIds={templateIds}
+      height={height ?? defaultHeight}
+      cv={cv}
+      photoUri={photoUri}
+    />
+  );
 }

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   wrappedRow: { flexWrap: 'wrap' },
   feature: { flex: 1 },
   fullWidthFeature: { width: '100%' },
-  freeValue: { width: VALUE_COLUMN_WIDTH.free },
+  // Only the heading fills this column, so a feature's name can extend into it.
+  freeValue: { width: VALUE_COLUMN_WIDTH.free, marginLeft: -SPACING.lg },
   proValue: { width: VALUE_COLUMN_WIDTH.pro },
 });

@@ -10,7 +10,6 @@ import { RADIUS, SIZE, SPACING, useThemedStyles, type Colors } from '../../theme
 import { PaywallFan } from './PaywallFan';
 import { PaywallLayout } from './PaywallLayout';
 
-const FAN_HEIGHT = 210;
 const CONTINUE_DELAY_MS = 1500;
 
 interface SuccessViewProps {
@@ -37,7 +36,7 @@ export function SuccessView({ isActionPending, onClose }: SuccessViewProps) {
       <EmptyState
         illustration={
           <View style={styles.illustration}>
-            <PaywallFan tier="pro" height={FAN_HEIGHT} />
+            <PaywallFan tier="pro" />
             <Animated.View entering={ZoomIn.springify()} style={styles.check}>
               <Icon name="checkmark" size="large" color="canvas" />
             </Animated.View>
