@@ -12,6 +12,8 @@ interface SectionCardProps {
   /** Defaults to `label`. */
   title?: string;
   subtitle: string;
+  /** Shown in place of a `subtitle` that would repeat the expanded content. */
+  expandedSubtitle?: string;
   leading: ReactNode;
   isInitiallyExpanded?: boolean;
   /** Expands the card, which stays expanded after the request ends. */
@@ -23,6 +25,7 @@ export function SectionCard({
   label,
   title = label,
   subtitle,
+  expandedSubtitle = subtitle,
   leading,
   isInitiallyExpanded = false,
   isExpansionRequested = false,
@@ -43,7 +46,7 @@ export function SectionCard({
       <Row
         title={title}
         titleVariant="bodyStrong"
-        subtitle={subtitle}
+        subtitle={isExpanded ? expandedSubtitle : subtitle}
         lineCount={isTextLarge ? 2 : 1}
         aria-label={[...new Set([label, title, subtitle])].join(', ')}
         aria-expanded={isExpanded}

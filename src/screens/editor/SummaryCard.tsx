@@ -21,6 +21,7 @@ export function SummaryCard({ isFocusRequested }: { isFocusRequested: boolean })
     <SectionCard
       label={t('common.fields.summary')}
       subtitle={excerpt || t('editor.hints.summary')}
+      expandedSubtitle={t('editor.hints.summary')}
       leading={<SectionIcon name="reader-outline" />}
       isExpansionRequested={isFocusRequested}
     >
