@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { RADIUS, SPACING, useThemedStyles, type Colors } from '../../theme';
+import { Skeleton } from '../../components/Skeleton';
+import { RADIUS, SPACING, TYPOGRAPHY, useThemedStyles, type Colors } from '../../theme';
 
 const BAR_HEIGHT = 6;
 
@@ -42,6 +43,19 @@ export function AllowanceMeter({ label, usedCount, limit }: AllowanceMeterProps)
   );
 }
 
+export function AllowanceMeterSkeleton() {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.meter}>
+      <View style={styles.skeletonLabels}>
+        <Skeleton width="40%" />
+        <Skeleton width="20%" />
+      </View>
+      <Skeleton width="100%" height={BAR_HEIGHT} />
+    </View>
+  );
+}
+
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     meter: { gap: SPACING.xs + SPACING.xxs },
@@ -51,6 +65,12 @@ function createStyles(colors: Colors) {
       alignItems: 'baseline',
       justifyContent: 'space-between',
       columnGap: SPACING.sm,
+    },
+    skeletonLabels: {
+      height: TYPOGRAPHY.callout.lineHeight,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
     },
     track: { height: BAR_HEIGHT, borderRadius: RADIUS.pill, backgroundColor: colors.track },
     fill: { height: BAR_HEIGHT, borderRadius: RADIUS.pill, backgroundColor: colors.primary },

@@ -11,8 +11,8 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useUsage } from '../../hooks/useUsage';
 import { formatDate } from '../../i18n/dateFormat';
-import { SIZE, SPACING, useIsTextLarge } from '../../theme';
-import { AllowanceMeter } from './AllowanceMeter';
+import { SIZE, SPACING, TYPOGRAPHY, useIsTextLarge } from '../../theme';
+import { AllowanceMeter, AllowanceMeterSkeleton } from './AllowanceMeter';
 import { useManageSubscription } from './useManageSubscription';
 
 export function PlanCard({ account }: { account: Account }) {
@@ -76,17 +76,21 @@ export function PlanCardSkeleton() {
   const { t } = useTranslation();
   return (
     <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.card}>
-      <Skeleton width="45%" height={SIZE.touchTarget} />
-      <Skeleton width="100%" height={SPACING.xxl} />
-      <Skeleton width="100%" height={SPACING.xxl} />
-      <Skeleton width="60%" />
+      <View style={styles.skeletonHeading}>
+        <Skeleton width="35%" height={TYPOGRAPHY.header.fontSize} />
+        <Skeleton width="45%" />
+      </View>
+      <AllowanceMeterSkeleton />
+      <AllowanceMeterSkeleton />
+      <Skeleton width="60%" height={TYPOGRAPHY.caption.lineHeight} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingVertical: SPACING.lg },
+  card: { gap: SPACING.lg, paddingVertical: SPACING.lg },
   heading: { gap: SPACING.sm },
   headingRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   planName: { flexShrink: 1 },
+  skeletonHeading: { height: SIZE.touchTarget, justifyContent: 'space-evenly' },
 });
