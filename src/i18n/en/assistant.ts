@@ -37,7 +37,7 @@ export const assistant = {
   failures: {
     network: "Couldn't reach the assistant. Check your connection.",
     timeout: 'The assistant took too long to answer.',
-    server: "The assistant couldn't answer. This message didn't count towards your allowance.",
+    server: "The assistant couldn't answer. This didn't count towards your allowance.",
     unavailable: "The assistant isn't available right now. You can still edit your CV yourself.",
     rateLimited: 'Too many requests. Wait a while, then try again.',
     invalidDraft: 'Part of your CV is too long to send. Shorten it in the editor first.',

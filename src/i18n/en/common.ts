@@ -19,7 +19,7 @@ export const common = {
   cvLanguage: 'CV language',
   crash: {
     title: 'Something went wrong',
-    message: "This screen couldn't be shown. Your CVs are safe.",
+    message: "This screen couldn't be shown.\nYour CVs are safe.",
   },
   discard: {
     title: 'Discard changes?',

@@ -2,7 +2,7 @@ export const conflict = {
   editedElsewhere: {
     title: 'Edited on another phone',
     message:
-      "“{{title}}” has two versions. Keep yours, or reload the other phone's. The other version is deleted.",
+      "“{{title}}” has two versions. Keep yours, or reload the other phone's. The one you don't choose is deleted.",
     mine: 'Keep mine',
     theirs: 'Reload',
   },

@@ -40,7 +40,7 @@ export const cvList = {
   },
   limit: {
     title: 'You have {{limit}} CVs',
-    message: "That's the most an account can hold. Delete one you no longer need to add another.",
+    message: "That's the most an account can hold. To add another, delete one you no longer need.",
   },
   newCvSheet: {
     startWith: 'Start with',

@@ -60,7 +60,7 @@ export const paywall = {
     purchaseFailed: "The purchase didn't go through. Try again.",
     restoreFailed: "Couldn't reach the store. Try again.",
     nothingToRestore: 'This store account has no purchase to restore.',
-    expired: 'Your earlier subscription has ended. Choose a plan to get Pro again.',
+    expired: 'Your earlier subscription has ended.',
     unconfirmed:
       "Your payment went through, but Pro isn't active yet. Your purchase is safe and you won't pay twice.",
     unreachable: "Couldn't check your earlier purchase. Try again in a moment.",

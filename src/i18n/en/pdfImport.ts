@@ -1,7 +1,7 @@
 export const pdfImport = {
   title: 'Fill from PDF',
   intro: {
-    title: 'Start from a CV you have',
+    title: 'Start from an old CV',
     message:
       "Choose a PDF of up to {{pageCount}} pages. An AI model reads its text, and our server doesn't keep the file.",
     choose: 'Choose a PDF',

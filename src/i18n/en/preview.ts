@@ -38,7 +38,7 @@ export const preview = {
   unsupportedCharacters: {
     notice: "These characters can't be printed and are left out: {{characters}}",
     title: 'Some characters are left out',
-    message: "The PDF's fonts don't have these:\n{{characters}}",
+    message: "The PDF can't show these:\n{{characters}}",
     action: 'Continue without them',
     truncated: '{{characters}} and {{count}} more',
   },

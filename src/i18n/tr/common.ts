@@ -21,7 +21,7 @@ export const common: typeof english = {
   cvLanguage: 'CV dili',
   crash: {
     title: 'Bir sorun oluştu',
-    message: "Bu ekran gösterilemedi. CV'leriniz güvende.",
+    message: "Bu ekran gösterilemedi.\nCV'leriniz güvende.",
   },
   discard: {
     title: 'Kaydetmeden çıkılsın mı?',

@@ -16,7 +16,7 @@ export const cvList: typeof english = {
   loadOffline: {
     title: 'Çevrimdışısınız',
     message:
-      "CV'leriniz internete bağlandığınızda görünecek. Bu arada yeni bir CV oluşturabilirsiniz.",
+      "İnternete bağlanınca CV'leriniz burada görünür. Bu arada yeni bir CV oluşturabilirsiniz.",
   },
   edited: {
     today: 'Bugün düzenlendi',

@@ -20,7 +20,7 @@ export const paywall: typeof english = {
     },
     upgrade: {
       title: 'Sayfa Pro ile daha fazlası',
-      message: 'Tüm şablonlar ve her gün daha çok hak.',
+      message: 'Tüm şablonlar, daha fazla günlük hak.',
     },
   },
   expiredOn: 'Pro, {{date}} tarihinde sona erdi.',
@@ -62,7 +62,7 @@ export const paywall: typeof english = {
     purchaseFailed: 'İşlem tamamlanamadı. Tekrar deneyin.',
     restoreFailed: 'Mağazaya ulaşılamadı. Tekrar deneyin.',
     nothingToRestore: 'Bu mağaza hesabında geri yüklenecek bir abonelik yok.',
-    expired: 'Önceki aboneliğiniz sona ermiş. Yeni bir plan seçebilirsiniz.',
+    expired: 'Önceki aboneliğiniz sona ermiş.',
     unconfirmed: 'Ödemeniz alındı ancak Pro henüz etkinleşmedi. Yeniden ödeme yapmanız gerekmez.',
     unreachable: 'Önceki aboneliğiniz kontrol edilemedi. Biraz sonra tekrar deneyin.',
     inUse: 'Bu abonelik başka bir Sayfa hesabına ait. Kullanmak için o hesapla giriş yapın.',
@@ -71,7 +71,7 @@ export const paywall: typeof english = {
   },
   success: {
     title: 'Sayfa Pro etkin',
-    message: '{{templateCount}} şablonun tamamı ve daha yüksek günlük haklar artık sizin.',
+    message: '{{templateCount}} şablonun tamamı artık sizin. Günlük haklarınız da arttı.',
     continue: 'Devam et',
   },
   noStore: {

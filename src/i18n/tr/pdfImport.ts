@@ -3,7 +3,7 @@ import type { pdfImport as english } from '../en/pdfImport';
 export const pdfImport: typeof english = {
   title: "PDF'den doldur",
   intro: {
-    title: "Elinizdeki CV'den başlayın",
+    title: "Eski CV'nizle başlayın",
     message:
       'En fazla {{pageCount}} sayfalık bir PDF seçin. Metnini bir yapay zekâ modeli okur; dosya sunucumuzda saklanmaz.',
     choose: 'PDF seç',
@@ -13,7 +13,7 @@ export const pdfImport: typeof english = {
   progress: {
     uploading: 'PDF gönderiliyor',
     reading: "CV'niz okunuyor",
-    hint: "Uzun CV'lerde işlem bir iki dakika sürebilir. Eklenmeden önce her şeyi göreceksiniz.",
+    hint: "Uzun CV'lerde bir iki dakika sürebilir. Siz onaylamadan hiçbir şey eklenmez.",
   },
   review: {
     title: 'Gözden geçirin',
@@ -21,8 +21,8 @@ export const pdfImport: typeof english = {
       '<file/> dosyasında bunları bulduk. Eklemek istediklerinizi seçin. Siz kaydedene kadar hiçbir şey saklanmaz.',
     dropped_one: "PDF'de bulamadığımız {{count}} bilgi listeye alınmadı.",
     dropped_other: "PDF'de bulamadığımız {{count}} bilgi listeye alınmadı.",
-    marked_one: '{{count}} öğede eksik veya hata var. Düzeltmek için öğeye dokunun.',
-    marked_other: '{{count}} öğede eksik veya hata var. Düzeltmek için öğelere dokunun.',
+    marked_one: '{{count}} öğe eksik veya hatalı. Düzeltmek için üzerine dokunun.',
+    marked_other: '{{count}} öğe eksik veya hatalı. Düzeltmek için üzerlerine dokunun.',
     allPresent: "Bu PDF'deki her şey zaten CV'nizde var.",
     selectAll: 'Tümünü seç',
     clearAll: 'Seçimi kaldır',
@@ -82,8 +82,7 @@ export const pdfImport: typeof english = {
   },
   offline: {
     title: 'Çevrimdışısınız',
-    message:
-      'PDF okumak için internet bağlantısı gerekir. Bu arada elle düzenlemeye devam edebilirsiniz.',
+    message: "PDF'den aktarım için internet gerekir. Bu arada CV'nizi elle doldurabilirsiniz.",
   },
   rateLimited: {
     title: 'Çok fazla istek gönderildi',

@@ -22,7 +22,7 @@ export const preview: typeof english = {
     notice: "PDF'yi paylaşmak için adınızı ekleyin.",
     title: 'Önce adınızı ekleyin',
     message: 'Adınız ilk sayfanın başında ve dosya adında yer alır.',
-    action: 'Adımı ekle',
+    action: 'Ad soyad ekle',
   },
   invalidField: {
     notice: 'Paylaşmadan önce {{field}} alanını düzeltin.',
@@ -33,14 +33,14 @@ export const preview: typeof english = {
     notice: "Fotoğrafınız henüz bu telefona indirilmediği için PDF'de yok.",
     title: 'Fotoğrafınız henüz indirilmedi',
     message:
-      'Bu telefon ve fotoğrafı eklediğiniz telefon internete bağlandığında indirilir. İsterseniz fotoğrafı yeniden seçebilirsiniz.',
+      'Fotoğrafı eklediğiniz telefon ile bu telefon internete bağlanınca indirilir. İsterseniz fotoğrafı yeniden seçebilirsiniz.',
     action: 'Fotoğrafsız devam et',
     retryFailed: 'Fotoğraf henüz indirilemedi.',
   },
   unsupportedCharacters: {
     notice: "Şu karakterler PDF'de yer almayacak: {{characters}}",
     title: 'Bazı karakterler yer almayacak',
-    message: "PDF'nin yazı tiplerinde şu karakterler yok:\n{{characters}}",
+    message: "Şunlar PDF'ye yazılamıyor:\n{{characters}}",
     action: 'Yine de devam et',
     truncated: '{{characters}} ve {{count}} karakter daha',
   },
