@@ -74,6 +74,14 @@ describe('sign-in', () => {
     expect(html).toContain('1 photo</li>');
   });
 
+  it('lists no photos for an account that has none', async () => {
+    const user = await server.signIn();
+
+    const { html } = await signInOnPage(user.subject);
+
+    expect(html).not.toMatch(/photos?<\/li>/);
+  });
+
   it('tells only a subscriber that the store keeps billing', async () => {
     const { user: subscriber } = await createFilledAccount(server, 'subscriber');
     const freeUser = await server.signIn();

@@ -20,10 +20,10 @@ function renderLanguageLink(language: Language): string {
   return `<a href="${createPageUrl(other)}" lang="${other}">${DELETION_TEXT[other].languageName}</a>`;
 }
 
-function renderErasedData(language: Language, cvLabel: string, photoLabel: string): string {
+function renderErasedData(language: Language, cvLabel: string, photoLabel?: string): string {
   return `<ul class="card">
 <li>${renderIcon('page')}${cvLabel}</li>
-<li>${renderIcon('photo')}${photoLabel}</li>
+${photoLabel ? `<li>${renderIcon('photo')}${photoLabel}</li>` : ''}
 <li>${renderIcon('key')}${DELETION_TEXT[language].history}</li>
 </ul>`;
 }
@@ -62,12 +62,13 @@ ${isWordWrong ? `<p id="word-error" class="field-error" role="alert">${errorText
 export function renderConfirmationPage(language: Language, confirmation: Confirmation): string {
   const text = DELETION_TEXT[language];
   const { provider, cvCount, photoCount, isSubscriber } = confirmation;
+  const photoLabel = photoCount > 0 ? text.photoCount(photoCount) : undefined;
   return renderPage({
     language,
     title: text.confirmTitle,
     headerLink: renderLanguageLink(language),
     content: `<p class="lead">${text.confirmLead(PROVIDER_NAMES[provider])}</p>
-${renderErasedData(language, text.cvCount(cvCount), text.photoCount(photoCount))}
+${renderErasedData(language, text.cvCount(cvCount), photoLabel)}
 <p class="note">${text.keptRecord} ${text.downloadFirst}</p>
 ${isSubscriber ? `<p class="banner">${text.subscription(APP_STORE_LINK, GOOGLE_PLAY_LINK)}</p>` : ''}
 ${renderConfirmationForm(language, confirmation)}`,
