@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { POLL_OPTIONS } from '../support/timeouts.js';
 import { addSkill } from './support/fixtures.js';
 import {
   createOperationsReply,
@@ -11,7 +12,6 @@ import {
 const { model, modelClient, server } = await useModelServer();
 const MESSAGE = 'I know Elixir';
 const QUESTION_REPLY = createQuestionReply('How long have you used it?');
-const WAIT_OPTIONS = { timeout: 5000 };
 
 let user;
 beforeEach(async () => {
@@ -20,7 +20,7 @@ beforeEach(async () => {
 afterEach(() => vi.useRealTimers());
 
 function waitForModelRequest() {
-  return vi.waitUntil(() => model.requests.length > 0, WAIT_OPTIONS);
+  return vi.waitUntil(() => model.requests.length > 0, POLL_OPTIONS);
 }
 
 it.each([
@@ -76,7 +76,7 @@ it('charges before the model answers and refunds when the client disconnects', a
 
   request.abort();
 
-  await expect.poll(() => getUsedCount(user), WAIT_OPTIONS).toBe(0);
+  await expect.poll(() => getUsedCount(user), POLL_OPTIONS).toBe(0);
 });
 
 it('answers the eleventh message of a free user with 429 and no model call', async () => {
