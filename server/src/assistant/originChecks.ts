@@ -1,11 +1,11 @@
 import { parseClause, splitClauses, type Clause } from '../grounding/clauses.js';
 import { detectLanguage } from '../grounding/language.js';
+import { memoize } from '../grounding/memoize.js';
 import { hasRelatedWord, type StemmedToken } from '../grounding/relatedWords.js';
 import { createSourceIndex, type SourceIndex } from '../grounding/sourceIndex.js';
 import { isCommonWord } from '../grounding/vocabulary.js';
 import type { Language } from '../http/commonSchemas.js';
 import type { Evidence } from './evidence.js';
-import { memoize } from '../grounding/memoize.js';
 
 /** A change to a job's bullets, a description or the summary. */
 export interface Rewrite {
