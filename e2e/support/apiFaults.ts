@@ -11,12 +11,14 @@ export async function interceptApi(
   handleRoute: (route: Route) => unknown,
 ) {
   const [method, path] = route.split(' ');
-  const pattern = `${getServerUrls().apiUrl}${path}`;
-  function handleMatch(match: Route) {
-    return match.request().method() === method ? handleRoute(match) : match.fallback();
-  }
-  await page.route(pattern, handleMatch);
-  return () => page.unroute(pattern, handleMatch);
+  let isActive = true;
+  await page.route(`${getServerUrls().apiUrl}${path}`, match =>
+    isActive && match.request().method() === method ? handleRoute(match) : match.fallback(),
+  );
+  // `page.unroute` would release a request that `handleRoute` is still working on.
+  return async () => {
+    isActive = false;
+  };
 }
 
 export function dropRequest(route: Route) {

@@ -41,6 +41,7 @@ export const test = baseTest.extend<PhoneOptions & Fixtures>({
 
   async page({ page, preparePage }, use) {
     await use(await preparePage(page));
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.context().unrouteAll({ behavior: 'ignoreErrors' });
   },
 
