@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View, type TextProps } from 'react-native';
+import { PART_SEPARATOR } from '../cv/entryText';
 import { MAX_FONT_SCALE, type ColorRole } from '../theme';
 import { AppText } from './AppText';
 
-const SEPARATOR = ' · ';
 /** At the default text size. */
 const SEPARATOR_WIDTH = 11;
 
 interface DetailTextProps extends Pick<TextProps, 'numberOfLines' | 'style'> {
-  /** Parts joined by " · ". `numberOfLines` and `style` apply to each part. */
+  /** The result of `joinParts`. `numberOfLines` and `style` apply to each part. */
   text: string;
   color?: ColorRole;
 }
@@ -18,7 +18,7 @@ export function DetailText({ text, color = 'mutedText', ...partProps }: DetailTe
   const columnGap = SEPARATOR_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.content);
   return (
     <View style={[styles.parts, { columnGap }]}>
-      {text.split(SEPARATOR).map((part, index) => (
+      {text.split(PART_SEPARATOR).map((part, index) => (
         <View key={index} style={styles.part}>
           {index > 0 && (
             <AppText
@@ -26,7 +26,7 @@ export function DetailText({ text, color = 'mutedText', ...partProps }: DetailTe
               color={color}
               style={[styles.separator, { left: -columnGap }]}
             >
-              {SEPARATOR}
+              {PART_SEPARATOR}
             </AppText>
           )}
           <AppText variant="secondary" color={color} {...partProps}>

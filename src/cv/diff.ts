@@ -1,5 +1,5 @@
 import type { CvContent, Language } from '../generated';
-import { describeEntry } from './entryText';
+import { describeEntry, joinParts } from './entryText';
 import { createEntry, getItems } from './items';
 import {
   LIST_SECTIONS,
@@ -55,7 +55,7 @@ function getEntryTexts(entry: SectionEntry, language: Language) {
     case 'experience':
       return {
         ...texts,
-        detail: [subtitle, entry.item.city].filter(Boolean).join(' · '),
+        detail: joinParts(subtitle, entry.item.city),
         bullets: entry.item.bullets,
       };
     case 'projects':

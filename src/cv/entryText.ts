@@ -3,8 +3,10 @@ import { formatDateRange } from './dates';
 import { CV_LABELS } from './labels';
 import type { SectionEntry } from './sections';
 
-function joinParts(...parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
+export const PART_SEPARATOR = ' · ';
+
+export function joinParts(...parts: (string | null)[]): string {
+  return parts.filter(Boolean).join(PART_SEPARATOR);
 }
 
 /** An address as people write it: without the scheme, `www.` and a final slash. */
