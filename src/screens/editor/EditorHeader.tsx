@@ -14,15 +14,7 @@ import {
 } from '../../store/draftSelectors';
 import { draftUndone } from '../../store/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  MAX_FONT_SCALE,
-  RADIUS,
-  SHADOW,
-  SIZE,
-  SPACING,
-  useThemedStyles,
-  type Colors,
-} from '../../theme';
+import { RADIUS, SHADOW, SIZE, SPACING, useThemedStyles, type Colors } from '../../theme';
 import { CvDetailsSheet } from './CvDetailsSheet';
 import { useSaveDraft } from './useSaveDraft';
 
@@ -36,24 +28,18 @@ export function EditorHeader() {
   const isSaving = useAppSelector(selectIsSaving);
   const canUndo = useAppSelector(selectCanUndo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const status = t(isSaving ? 'editor.saving' : 'editor.unsaved');
+  const statusLabel = t(isSaving ? 'editor.saving' : 'editor.unsaved');
 
   return (
     <View style={styles.row}>
       <BackButton />
       <Touchable
-        aria-label={hasUnsavedChanges ? `${title}, ${status}` : title}
+        aria-label={hasUnsavedChanges ? `${title}, ${statusLabel}` : title}
         accessibilityHint={t('editor.details')}
         onPress={() => setIsSheetOpen(true)}
         style={styles.title}
       >
-        <AppText
-          role="heading"
-          variant="header"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-          style={styles.titleText}
-        >
+        <AppText role="heading" variant="header" numberOfLines={1} style={styles.titleText}>
           {title}
         </AppText>
         <View style={[styles.dot, hasUnsavedChanges && styles.unsavedDot]} />

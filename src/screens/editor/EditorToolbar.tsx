@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { MAX_FONT_SCALE, RADIUS, SHADOW, SPACING, useThemedStyles, type Colors } from '../../theme';
+import { RADIUS, SHADOW, SPACING, useThemedStyles, type Colors } from '../../theme';
 
 export const TOOLBAR_HEIGHT = 64;
 
@@ -28,11 +28,7 @@ export function EditorToolbar() {
           style={styles.action}
         >
           <Icon name={icon} />
-          <AppText
-            variant="captionStrong"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-          >
+          <AppText variant="captionStrong" numberOfLines={1}>
             {t(labelKey)}
           </AppText>
         </Touchable>
