@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Language } from '../../src/generated';
 import { LANGUAGE_NAMES } from '../../src/i18n/languageNames';
+import { getButton } from './editor';
 
 /** A card's accessible name is its title, a comma, and its details. */
 export function getCvCard(page: Page, title: string): Locator {
@@ -33,7 +34,7 @@ export async function createCv(page: Page, t: TFunction, { title, language, isFr
 }
 
 export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 /** Presses a button of the confirmation dialog. */

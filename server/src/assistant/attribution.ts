@@ -1,13 +1,13 @@
 import { findDates, hasJobEnd, hasOpenEndDate } from '../grounding/dates.js';
 import { isValueGrounded } from '../grounding/fieldRules.js';
 import { findLevels } from '../grounding/levels.js';
+import { memoize } from '../grounding/memoize.js';
 import { findTextsWithName, hasWord } from '../grounding/names.js';
 import { createSourceIndex } from '../grounding/sourceIndex.js';
 import { foldText } from '../grounding/text.js';
 import { tokenizeText } from '../grounding/tokens.js';
 import { indexWords } from '../grounding/wordIndex.js';
 import type { Evidence } from './evidence.js';
-import { memoize } from '../grounding/memoize.js';
 
 const LANGUAGE_SEPARATOR_PATTERN = /[,.;\n]|\s(?:and|but|ve|ama)\s/;
 const LEVEL_TOPIC_PATTERN =

@@ -75,24 +75,24 @@ function* findPhrases(source: WordIndex, tokens: Token[], maxGap: number): Gener
   const listsByToken = Array.from(distinctTokens, token => findPositionLists(token, source)).sort(
     (a, b) => countPositions(a) - countPositions(b),
   );
-  const reach = maxDistance + WRAPPED_LINE_GAP;
+  const maxWrappedDistance = maxDistance + WRAPPED_LINE_GAP;
 
   function isPhraseStart(start: WordPosition): boolean {
     return listsByToken.every(lists =>
       lists.some(positions =>
-        slicePositions(positions, start.wordIndex, start.wordIndex + reach).some(position =>
-          isNear(start, position, maxDistance),
+        slicePositions(positions, start.wordIndex, start.wordIndex + maxWrappedDistance).some(
+          position => isNear(start, position, maxDistance),
         ),
       ),
     );
   }
 
-  // Every span holds the rarest token, so it starts at most `reach` words before that one.
+  // Every span holds the rarest token, so it starts at most `maxWrappedDistance` words before that one.
   const allLists = listsByToken.flat();
   for (const rarestPositions of listsByToken[0] ?? []) {
     let unsearchedWordIndex = 0;
     for (const { wordIndex } of rarestPositions) {
-      const firstWordIndex = Math.max(unsearchedWordIndex, wordIndex - reach);
+      const firstWordIndex = Math.max(unsearchedWordIndex, wordIndex - maxWrappedDistance);
       for (const positions of allLists) {
         yield* slicePositions(positions, firstWordIndex, wordIndex).filter(isPhraseStart);
       }
