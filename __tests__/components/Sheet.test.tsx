@@ -28,6 +28,10 @@ async function renderOpenSheet(onClose?) {
   await screen.findByText('Sheet content');
 }
 
+function pressBackdrop() {
+  fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+}
+
 describe('Sheet', () => {
   it('hides the screen under it from screen readers', async () => {
     await renderOpenSheet();
@@ -50,6 +54,25 @@ describe('Sheet', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks to close when its backdrop is pressed before the first layout', async () => {
+    const onClose = jest.fn();
+    await renderOpenSheet(onClose);
+
+    pressBackdrop();
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a press on its backdrop while it closes', async () => {
+    const onClose = jest.fn();
+    await renderOpenSheet(onClose);
+    screen.rerender(<ScreenWithSheet isOpen={false} onClose={onClose} />);
+
+    pressBackdrop();
+
+    expect(onClose).not.toHaveBeenCalled();
   });
 
   it('opens again after it was closed before its first frame', async () => {

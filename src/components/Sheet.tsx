@@ -1,12 +1,11 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode } from 'react';
+import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -14,6 +13,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { useSheetPresentation, type SheetPresentation } from '../hooks/useSheetPresentation';
 import { GUTTER, MAX_FONT_SCALE, RADIUS, SPACING, useThemedStyles, type Colors } from '../theme';
 import { AppText } from './AppText';
+import { SheetBackdrop } from './SheetBackdrop';
 import { useSheetRegistration } from './SheetProvider';
 import { Touchable } from './Touchable';
 
@@ -37,6 +37,7 @@ export function Sheet({ title, children, ...presentation }: SheetProps) {
   const bottomInset = useBottomInset();
   const modalProps = useSheetPresentation(presentation);
   const { isOpen, onClose } = presentation;
+  const renderBackdrop = useBackdropRenderer(isOpen ? onClose : undefined);
 
   useAndroidBack(isOpen, onClose);
   useSheetRegistration(isOpen);
@@ -51,7 +52,7 @@ export function Sheet({ title, children, ...presentation }: SheetProps) {
       topInset={topInset}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      backdropComponent={SheetBackdrop}
+      backdropComponent={renderBackdrop}
       backgroundComponent={null}
       handleComponent={null}
       style={[
@@ -87,27 +88,22 @@ export function Sheet({ title, children, ...presentation }: SheetProps) {
   );
 }
 
-/** Not for screen readers, which would activate it with a tap at its centre, often on the sheet. */
-function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <View aria-hidden style={styles.backdropFrame}>
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        onPress={Keyboard.dismiss}
-        style={[style, styles.backdrop]}
-      />
-    </View>
+/** The result keeps its identity: a new one would remount the backdrop in the middle of a tap. */
+function useBackdropRenderer(onPress: (() => void) | undefined) {
+  const onPressRef = useRef(onPress);
+  useEffect(() => {
+    onPressRef.current = onPress;
+  });
+  return useCallback(
+    ({ animatedIndex }: BottomSheetBackdropProps) => (
+      <SheetBackdrop animatedIndex={animatedIndex} onPress={() => onPressRef.current?.()} />
+    ),
+    [],
   );
 }
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
-    backdropFrame: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-    backdrop: { backgroundColor: colors.backdrop },
     sheet: {
       overflow: 'hidden',
       borderTopLeftRadius: RADIUS.sheet,
