@@ -11,7 +11,15 @@ import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useSheetPresentation, type SheetPresentation } from '../hooks/useSheetPresentation';
-import { GUTTER, MAX_FONT_SCALE, RADIUS, SPACING, useThemedStyles, type Colors } from '../theme';
+import {
+  GUTTER,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  SPRING,
+  useThemedStyles,
+  type Colors,
+} from '../theme';
 import { AppText } from './AppText';
 import { SheetBackdrop } from './SheetBackdrop';
 import { useSheetRegistration } from './SheetProvider';
@@ -49,6 +57,7 @@ export function Sheet({ title, children, ...presentation }: SheetProps) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      animationConfigs={SPRING.slide}
       topInset={topInset}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
