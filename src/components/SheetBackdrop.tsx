@@ -1,4 +1,4 @@
-import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useBottomSheet, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useThemedStyles, type Colors } from '../theme';
@@ -13,9 +13,16 @@ interface SheetBackdropProps extends Pick<BottomSheetBackdropProps, 'animatedInd
  */
 export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps) {
   const styles = useThemedStyles(createStyles);
+  const sheet = useBottomSheet();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
   }));
+
+  function handlePress() {
+    // Also moves a sheet that is still opening, or that a drag caught while it was closing.
+    sheet.close();
+    onPress();
+  }
 
   return (
     <Pressable
@@ -25,7 +32,7 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps) {
       accessible={false}
       tabIndex={-1}
       style={StyleSheet.absoluteFill}
-      onPress={onPress}
+      onPress={handlePress}
     >
       <Animated.View style={[styles.scrim, fadeStyle]} />
     </Pressable>
