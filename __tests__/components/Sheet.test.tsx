@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Text } from 'react-native';
+import { Keyboard, Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Sheet } from '../../src/components/Sheet';
 import { SheetProvider } from '../../src/components/SheetProvider';
@@ -73,6 +73,15 @@ describe('Sheet', () => {
     pressBackdrop();
 
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('hides the keyboard at once when it is closed before it has finished opening', async () => {
+    await renderOpenSheet();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    screen.rerender(<ScreenWithSheet isOpen={false} />);
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('opens again after it was closed before its first frame', async () => {

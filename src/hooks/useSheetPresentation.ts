@@ -25,13 +25,21 @@ export function useSheetPresentation({ isOpen, onClose, onOpened, onClosed }: Sh
       return;
     }
     isPresented.current = isOpen;
-    Keyboard.dismiss();
     if (isOpen) {
       modalRef.current?.present();
     } else {
       modalRef.current?.dismiss();
     }
   }, [hasOpened, isOpen]);
+
+  // Not with `dismiss`, which can wait for the opening to end: another field may have focus by then.
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
 
   const notifyOpened = useEffectEvent(() => isOpen && onOpened?.());
   useEffect(() => {
