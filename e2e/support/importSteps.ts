@@ -7,7 +7,7 @@ import type { Phone } from './phone';
 export const SAMPLE_PDF_PATH = path.join(__dirname, '../../dev/samplePdf/sample-cv.pdf');
 
 export function createUpload(buffer: Buffer, name = 'old-cv.pdf') {
-  return { name, mimeType: 'application/pdf', buffer };
+  return { name, buffer };
 }
 
 export async function createTextUpload(text: string, pageCount = 1) {

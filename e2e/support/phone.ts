@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { expect, type FileChooser, type Page, type Route } from '@playwright/test';
+import { readFile, writeFile } from 'node:fs/promises';
+import { expect, test, type Page, type Route } from '@playwright/test';
 import type { FakeOptions } from '../../dev/browser/fakes/fakeOptions';
 import { fetchTestIdToken } from '../../server/dev/signInClient';
 import type { Account } from './account';
@@ -8,6 +8,19 @@ import { createSamplePhoto } from './samplePhoto';
 import { getServerUrls } from './serverUrls';
 
 type Action = () => Promise<unknown>;
+
+/** A file's path, or its name and content. */
+type PickedFile = string | { name: string; buffer: Buffer };
+
+/** Playwright hands the browser a path at once, but takes seconds to copy in a large buffer. */
+async function saveToDisk(file: PickedFile): Promise<string> {
+  if (typeof file === 'string') {
+    return file;
+  }
+  const filePath = test.info().outputPath(file.name);
+  await writeFile(filePath, file.buffer);
+  return filePath;
+}
 
 function abortRequest(route: Route) {
   return route.abort('internetdisconnected');
@@ -87,15 +100,16 @@ export class Phone {
   }
 
   /** Answers the photo or document picker that `action` opens. */
-  async chooseFile(action: Action, file: Parameters<FileChooser['setFiles']>[0]) {
+  async chooseFile(action: Action, file: PickedFile) {
+    const filePath = await saveToDisk(file);
     const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), action()]);
-    await fileChooser.setFiles(file);
+    await fileChooser.setFiles(filePath);
   }
 
   /** Picks a sample photo in the picker that `action` opens, and stops at the crop screen. */
   async openCropScreen(action: Action) {
     const buffer = await createSamplePhoto();
-    await this.chooseFile(action, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+    await this.chooseFile(action, { name: 'photo.jpg', buffer });
     await expect(this.page.locator('.crop-mask')).toBeVisible();
   }
 
