@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { answerDialog, createCv, getCvCard, openCv } from './support/cvList';
-import { dragTo, expandSection, getButton, getField, pickDate } from './support/editor';
+import { dragTo } from './support/dragTo';
+import { expandSection, getButton, getField, pickDate } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { readPdfPages } from './support/pdf';
 

@@ -126,6 +126,7 @@ test('an unsaved photo is in the shared PDF', async ({ page, phone, account, t }
   await openCv(page, 'Main');
   await expandSection(page, 'Personal');
   await phone.pickPhoto(() => getButton(page, /^Add photo/).click());
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
   await getButton(page, 'Preview').click();
   await waitForPreview(page, t);
 

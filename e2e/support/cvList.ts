@@ -44,7 +44,10 @@ export async function answerDialog(page: Page, name: string) {
 
 /** Drags a card to the left, which reveals its actions. */
 export async function swipeCvCard(page: Page, title: string) {
-  const { x, y, width, height } = await getCvCard(page, title).boundingBox();
+  const card = getCvCard(page, title);
+  // Waits for the frames in which a new card is measured.
+  await card.hover();
+  const { x, y, width, height } = await card.boundingBox();
   await page.mouse.move(x + width - 10, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 190, y + height / 2, { steps: 12 });
