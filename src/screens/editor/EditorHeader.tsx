@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
@@ -18,6 +18,9 @@ import { RADIUS, SHADOW, SIZE, SPACING, useThemedStyles, type Colors } from '../
 import { CvDetailsSheet } from './CvDetailsSheet';
 import { useSaveDraft } from './useSaveDraft';
 
+/** In a narrower window the buttons leave room for only a few large characters of the title. */
+const MIN_WINDOW_WIDTH_FOR_LARGE_TITLE = 360;
+
 export function EditorHeader() {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
@@ -28,6 +31,7 @@ export function EditorHeader() {
   const isSaving = useAppSelector(selectIsSaving);
   const canUndo = useAppSelector(selectCanUndo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isTitleLarge = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_LARGE_TITLE;
   const statusLabel = t(isSaving ? 'editor.saving' : 'editor.unsaved');
 
   return (
@@ -39,7 +43,12 @@ export function EditorHeader() {
         onPress={() => setIsSheetOpen(true)}
         style={styles.title}
       >
-        <AppText role="heading" variant="header" numberOfLines={1} style={styles.titleText}>
+        <AppText
+          role="heading"
+          variant={isTitleLarge ? 'header' : 'secondaryStrong'}
+          numberOfLines={isTitleLarge ? 1 : 2}
+          style={styles.titleText}
+        >
           {title}
         </AppText>
         <View style={[styles.dot, hasUnsavedChanges && styles.unsavedDot]} />
