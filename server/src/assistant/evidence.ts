@@ -1,4 +1,5 @@
 import { detectLanguage } from '../grounding/language.js';
+import { memoizeByValue } from '../grounding/memoize.js';
 import { findTextsWithName, hasName } from '../grounding/names.js';
 import { createSourceIndex, type SourceIndex } from '../grounding/sourceIndex.js';
 import { splitStatements, type Statement } from '../grounding/statements.js';
@@ -99,14 +100,10 @@ function createDenialCheck(statements: Statement[], now: Date): Evidence['isDeni
     ownStatements.map(({ text }) => text),
     now,
   );
-  const isDeniedByName = new Map<string, boolean>();
-  return name => {
-    const isDenied =
-      isDeniedByName.get(name) ??
-      ownStatements[Math.max(...findTextsWithName(source, name, 1))]?.kind === 'denial';
-    isDeniedByName.set(name, isDenied);
-    return isDenied;
-  };
+  return memoizeByValue(
+    (name: string) =>
+      ownStatements[Math.max(...findTextsWithName(source, name, 1))]?.kind === 'denial',
+  );
 }
 
 export function collectEvidence({ cv, messages }: AssistantRequest, now: Date): Evidence {

@@ -1,3 +1,4 @@
+import { memoizeByValue } from './memoize.js';
 import { foldText } from './text.js';
 
 const EMAIL_PATTERN =
@@ -61,21 +62,18 @@ function parseDigitRun(run: string): { digits: string; boundaries: Set<number> }
 /** The check is true when `foldedText` has a phone's digits in one run, however either is punctuated. */
 export function createPhoneCheck(foldedText: string): (phone: string) => boolean {
   const runs = (foldedText.match(DIGIT_RUN_PATTERN) ?? []).map(parseDigitRun);
-  const numbersByLength = new Map<number, Set<string>>();
-
-  function findNumbers(length: number): string[] {
-    return runs.flatMap(({ digits, boundaries }) =>
+  const findNumbers = memoizeByValue((length: number) => {
+    const numbers = runs.flatMap(({ digits, boundaries }) =>
       [...boundaries]
         .filter(start => boundaries.has(start + length))
         .map(start => digits.slice(start, start + length)),
     );
-  }
+    return new Set(numbers);
+  });
 
   return phone => {
     const digits = phone.replace(/\D/g, '');
-    const numbers = numbersByLength.get(digits.length) ?? new Set(findNumbers(digits.length));
-    numbersByLength.set(digits.length, numbers);
-    return digits !== '' && numbers.has(digits);
+    return digits !== '' && findNumbers(digits.length).has(digits);
   };
 }
 

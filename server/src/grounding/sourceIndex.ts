@@ -2,6 +2,7 @@ import type { ClaimRule } from './claims.js';
 import { createPhoneCheck, findEmails, findProfileUrls, findUrls } from './contacts.js';
 import { findDates, hasOpenEndDate } from './dates.js';
 import { findLevels } from './levels.js';
+import { memoize } from './memoize.js';
 import { indexQuantities, type QuantityIndex } from './quantities.js';
 import { getEnglishRoot } from './stems.js';
 import { foldText } from './text.js';
@@ -25,7 +26,8 @@ class SourceIndex implements WordIndex {
   #levels?: Set<string>;
   #hasOpenEndDate?: boolean;
   #phoneCheck?: (phone: string) => boolean;
-  readonly #isSupportedByClaim = new Map<ClaimRule, boolean>();
+
+  readonly supportsClaim = memoize((rule: ClaimRule) => rule.evidence.test(this.foldedText));
 
   constructor(texts: string[], now: Date) {
     this.#texts = texts;
@@ -77,12 +79,6 @@ class SourceIndex implements WordIndex {
   hasPhone(phone: string): boolean {
     this.#phoneCheck ??= createPhoneCheck(this.foldedText);
     return this.#phoneCheck(phone);
-  }
-
-  supportsClaim(rule: ClaimRule): boolean {
-    const isSupported = this.#isSupportedByClaim.get(rule) ?? rule.evidence.test(this.foldedText);
-    this.#isSupportedByClaim.set(rule, isSupported);
-    return isSupported;
   }
 }
 

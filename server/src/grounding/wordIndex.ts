@@ -1,4 +1,5 @@
 import { getSupportedWords } from './glossary.js';
+import { memoizeByValue } from './memoize.js';
 import { isConnector, tokenizeText } from './tokens.js';
 
 export interface WordPosition {
@@ -15,7 +16,7 @@ export interface WordIndex {
 
 export function indexWords(texts: string[]): WordIndex {
   const positionsByWord = new Map<string, WordPosition[]>();
-  const supportedWordsByKey = new Map<string, string[]>();
+  const getCachedSupportedWords = memoizeByValue(getSupportedWords);
   let wordIndex = 0;
 
   function addWord(word: string, position: WordPosition): void {
@@ -32,9 +33,7 @@ export function indexWords(texts: string[]): WordIndex {
       let previousKey = '';
       for (const token of tokenizeText(line)) {
         const position = { wordIndex, lineIndex, textIndex };
-        const supportedWords = supportedWordsByKey.get(token.key) ?? getSupportedWords(token.key);
-        supportedWordsByKey.set(token.key, supportedWords);
-        supportedWords.forEach(word => addWord(word, position));
+        getCachedSupportedWords(token.key).forEach(word => addWord(word, position));
         // The joined pair lets "Node.js" and "front end" support "NodeJS" and "Frontend".
         addWord(previousKey + token.key, position);
         previousKey = token.key;
