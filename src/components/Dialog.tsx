@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -14,6 +14,7 @@ import {
   type Colors,
 } from '../theme';
 import { AppText, MaxFontScaleContext } from './AppText';
+import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 
 export interface DialogContent {
@@ -50,13 +51,7 @@ export function Dialog({
 
   return (
     <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.overlay}>
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={cancel}
-      />
+      <Backdrop onPress={cancel} />
       <View
         role="alertdialog"
         aria-label={title}

@@ -1,7 +1,8 @@
 import { useBottomSheet, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useThemedStyles, type Colors } from '../theme';
+import { Backdrop } from './Backdrop';
 
 interface SheetBackdropProps extends Pick<BottomSheetBackdropProps, 'animatedIndex'> {
   onPress: () => void;
@@ -25,17 +26,9 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps) {
   }
 
   return (
-    <Pressable
-      testID="sheet-backdrop"
-      // A screen reader would activate it with a tap at its centre, often on the sheet.
-      aria-hidden
-      accessible={false}
-      tabIndex={-1}
-      style={StyleSheet.absoluteFill}
-      onPress={handlePress}
-    >
+    <Backdrop testID="sheet-backdrop" onPress={handlePress}>
       <Animated.View style={[styles.scrim, fadeStyle]} />
-    </Pressable>
+    </Backdrop>
   );
 }
 

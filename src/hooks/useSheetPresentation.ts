@@ -32,7 +32,7 @@ export function useSheetPresentation({ isOpen, onClose, onOpened, onClosed }: Sh
     }
   }, [hasOpened, isOpen]);
 
-  // Not with `dismiss`, which can wait for the opening to end: another field may have focus by then.
+  // The effect above can wait for the opening to end, and another field may have focus by then.
   useEffect(() => {
     if (!isOpen) {
       return undefined;
