@@ -8,6 +8,7 @@ import { Flag } from '../../components/Flag';
 import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
+import { joinParts } from '../../cv/entryText';
 import { TEMPLATE_CATALOG } from '../../cv/templates';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatShortDate, getRelativeDay } from '../../i18n/dateFormat';
@@ -44,7 +45,7 @@ export function CvCard({ record, nowMs, actions, onOpenMenu, isSwiped }: CvCardP
   const { id, cv, editedAt } = record;
   const syncStatus = useAppSelector(state => selectSyncStatus(state, id));
   const isSending = useAppSelector(state => syncStatus === 'pending' && selectIsSyncing(state));
-  const format = `${LANGUAGE_NAMES[cv.language]} · ${TEMPLATE_CATALOG[cv.templateId].name}`;
+  const format = joinParts(LANGUAGE_NAMES[cv.language], TEMPLATE_CATALOG[cv.templateId].name);
   const lastEdit = t(`cvList.edited.${getRelativeDay(editedAt, nowMs)}`, {
     date: formatShortDate(editedAt, language, nowMs),
   });

@@ -5,6 +5,7 @@ import { DividedCard } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
+import { joinParts } from '../../cv/entryText';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { selectDraftCv } from '../../store/draftSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -30,7 +31,7 @@ export function CvOptionsCard() {
         <Row
           {...rowProps}
           title={t('editor.details')}
-          subtitle={`${title} · ${LANGUAGE_NAMES[language]}`}
+          subtitle={joinParts(title, LANGUAGE_NAMES[language])}
           leading={<SectionIcon name="options-outline" />}
           onPress={() => setIsSheetOpen(true)}
         />
