@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { answerDialog, createCv, getCvCard, openCv } from './support/cvList';
 import { dragTo } from './support/dragTo';
-import { expandSection, getButton, getField, pickDate } from './support/editor';
+import { addPhoto, expandSection, getButton, getField, pickDate } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { readPdfPages } from './support/pdf';
 
@@ -103,12 +103,11 @@ test('holding and dragging a skill reorders the saved skills', async ({ page, ph
   await expect.poll(async () => (await account.listCvs())[0].skills[0].name).toBe('Figma');
 });
 
-test('a cropped photo is on the server after Save', async ({ page, phone, account }) => {
+test('a cropped photo is on the server after Save', async ({ page, phone, account, t }) => {
   const { id } = await account.seedCv({ title: 'Main' });
   await phone.signIn(account);
   await openCv(page, 'Main');
-  await phone.pickPhoto(() => getButton(page, 'Add photo').click());
-  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await addPhoto(phone, t);
 
   await getButton(page, 'Save').click();
 

@@ -1,6 +1,6 @@
 import { readSampleCv } from './support/account';
 import { openCv } from './support/cvList';
-import { expandSection, getButton, getField } from './support/editor';
+import { addPhoto, expandSection, getButton, getField } from './support/editor';
 import {
   getPreviewPages,
   getTemplate,
@@ -125,8 +125,7 @@ test('an unsaved photo is in the shared PDF', async ({ page, phone, account, t }
   await phone.signIn(account);
   await openCv(page, 'Main');
   await expandSection(page, 'Personal');
-  await phone.pickPhoto(() => getButton(page, /^Add photo/).click());
-  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await addPhoto(phone, t);
   await getButton(page, 'Preview').click();
   await waitForPreview(page, t);
 

@@ -10,6 +10,7 @@ import {
   saveHeadline,
   typeHeadline,
 } from './support/cvList';
+import { addPhoto } from './support/editor';
 import { openPreview, receivePdf } from './support/exportSteps';
 import { expect, test } from './support/syncFixtures';
 import type { Phone } from './support/phone';
@@ -56,8 +57,7 @@ test.describe('offline from a cold start', () => {
     t,
   }) => {
     await createCv(page, t, { title: 'With photo' });
-    await phone.pickPhoto(() => pressButton(page, 'Add photo'));
-    await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+    await addPhoto(phone, t);
     await pressButton(page, 'Save');
     // The title button's name loses its status once the write has finished.
     await expect(page.getByRole('button', { name: 'With photo', exact: true })).toBeVisible();

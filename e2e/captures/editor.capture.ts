@@ -1,7 +1,7 @@
 import { CV_LABELS } from '../../src/cv/labels';
 import { expect, test } from '../support/captureFixtures';
 import { createCv, openCv } from '../support/cvList';
-import { expandSection, getButton, getField, pickDate } from '../support/editor';
+import { addPhoto, expandSection, getButton, getField, pickDate } from '../support/editor';
 
 const CURRENT_YEAR = new Date().getFullYear();
 
@@ -34,8 +34,7 @@ test('Editor with a full CV', async ({ page, phone, account, capture, t, languag
   await capture('editor');
 
   await expandSection(page, t('common.personalSection'));
-  await phone.pickPhoto(() => getButton(page, t('editor.photo.add')).click());
-  await expect(getButton(page, t('editor.photo.remove'))).toBeVisible();
+  await addPhoto(phone, t);
   await capture('editor-personal');
 
   await getButton(page, t('editor.save')).click();

@@ -1,4 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { Phone } from './phone';
 
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -23,4 +25,10 @@ export async function pickDate(page: Page, fieldLabel: string, year: number, cho
   await getButton(page, String(year)).click();
   await getButton(page, choice).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Picks and crops a sample photo in the open Personal card, and waits until the draft has it. */
+export async function addPhoto(phone: Phone, t: TFunction) {
+  await phone.pickPhoto(() => getButton(phone.page, t('editor.photo.add')).click());
+  await expect(getButton(phone.page, t('editor.photo.remove'))).toBeVisible();
 }
